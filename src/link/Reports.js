@@ -1,0 +1,82 @@
+import {reportError} from '../device/CrashReports';
+import {readStored, writeStored} from '../device/Storage';
+import {isUnanswered} from './LinkError';
+
+const STORAGE_KEY = 'unreportedSaves';
+
+const readUnreportedSaves = async () => {
+    try {
+        return [...JSON.parse(await readStored(STORAGE_KEY))];
+    } catch {
+        return [];
+    }
+};
+
+// Tells the companion how each recording fared, and holds a report until it has arrived.
+// A save that it has not heard of is also stored: otherwise Retry would put the video into Photos again after a restart.
+export const createReports = (link, recordings) => {
+    const held = new Map();
+    const due = new Set();
+
+    const isSaved = (id) => held.get(id)?.phoneState === 'saved';
+
+    const store = () => writeStored(STORAGE_KEY, JSON.stringify([...held.keys()].filter(isSaved))).catch(reportError);
+
+    // Resolves with the error, or with null once the companion has accepted the report.
+    const deliver = async (report) => {
+        const {id} = report;
+
+        due.delete(id);
+
+        const error = await link.call('recording.report', report).then(
+            () => null,
+            (failure) => failure,
+        );
+
+        if (held.get(id) !== report) {
+            return error;
+        }
+
+        if (error && isUnanswered(error)) {
+            due.add(id);
+        } else if (!isSaved(id)) {
+            held.delete(id);
+        } else if (!error) {
+            held.delete(id);
+            store();
+        }
+
+        return error;
+    };
+
+    const deliverDue = () => {
+        if (link.isOperator()) {
+            [...due].filter((id) => recordings.has(id)).forEach((id) => deliver(held.get(id)));
+        }
+    };
+
+    const loaded = readUnreportedSaves().then((ids) => {
+        ids.forEach((id) => {
+            held.set(id, {id, phoneState: 'saved'});
+            due.add(id);
+        });
+        deliverDue();
+    });
+
+    link.on('state', deliverDue);
+
+    return {
+        loaded,
+        isSaved,
+
+        send: (report) => {
+            held.set(report.id, report);
+
+            if (isSaved(report.id)) {
+                store();
+            }
+
+            return deliver(report);
+        },
+    };
+};
