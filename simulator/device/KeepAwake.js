@@ -1,0 +1,11 @@
+import {awakeHolds} from '../phone/Hardware';
+
+export const holdAwake = () => {
+    const hold = {};
+
+    awakeHolds.add(hold);
+
+    return () => {
+        awakeHolds.delete(hold);
+    };
+};

@@ -1,0 +1,3 @@
+import {hardware} from '../phone/Hardware';
+
+export const readNetwork = async () => hardware.get().network;

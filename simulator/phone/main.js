@@ -1,0 +1,9 @@
+import {AppRegistry} from 'react-native';
+import {name} from '../../app.json';
+import '../../index';
+import {simulatedPhone} from './SimulatedPhone';
+
+window.simulatedPhone = simulatedPhone;
+
+// A phone has its fonts before the first layout.
+Promise.all([...document.fonts].map((font) => font.load())).then(() => AppRegistry.runApplication(name, {rootTag: document.getElementById('root')}));
