@@ -1,0 +1,3 @@
+<resources>
+    <color name="ground">#05232b</color>
+</resources>
