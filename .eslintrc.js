@@ -33,7 +33,7 @@ module.exports = {
     plugins: ['import'],
     env: {es2022: true},
     reportUnusedDisableDirectives: true,
-    ignorePatterns: ['dist/', 'coverage/', 'ios/', 'android/', '!.*.js'],
+    ignorePatterns: ['dist/', 'coverage/', '.venv/', 'vendor/', 'ios/', 'android/', '!.*.js'],
     settings: {
         'import/extensions': ['.js', '.mjs'],
         'import/ignore': ['node_modules'],

@@ -1,6 +1,11 @@
+import {spawnSync} from 'node:child_process';
 import {accessSync, constants, existsSync, readdirSync, statSync} from 'node:fs';
 import {homedir} from 'node:os';
 import path from 'node:path';
+import {fileURLToPath} from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+export const RUFF_HOME = path.join(process.env.XDG_CACHE_HOME || path.join(homedir(), '.cache'), 'camera-remote', 'ruff');
 
 const isRunnable = (file) => {
     try {
@@ -45,3 +50,21 @@ export const findBrowser = () =>
               ...['Chromium', 'Google Chrome', 'Microsoft Edge'].flatMap((app) => onMac(app)),
               ...['Google/Chrome/Application/chrome', 'Microsoft/Edge/Application/msedge'].flatMap(onWindows),
           );
+
+const inVirtualEnvironment = (name) => ['bin', 'Scripts'].map((folder) => path.join(ROOT, '.venv', folder, name));
+
+// Debian's packages are for Debian's Python, which need not be the first on PATH.
+export const findPython = () => findProgram(...inVirtualEnvironment('python'), '/usr/bin/python3', 'python3', 'python');
+
+export const findRuff = () => findProgram(...inVirtualEnvironment('ruff'), 'ruff', path.join(RUFF_HOME, 'bin', 'ruff'));
+
+/** Runs a program in the checkout, with its output shown, and tells whether it succeeded. */
+export const run = (program, args, options) => spawnSync(program, args, {cwd: ROOT, stdio: 'inherit', ...options}).status === 0;
+
+export const runNode = (args, options) => run(process.execPath, args, options);
+
+/** Ends a command with a message for its user and no stack trace. */
+export const quit = (message) => {
+    console.error(message);
+    process.exit(1);
+};

@@ -28,7 +28,6 @@ body {
     border: 12px solid #111;
     border-radius: 36px;
     background: #111;
-    translate: -50% -50%;
 }
 
 #phone.landscape {

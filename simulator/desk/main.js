@@ -9,7 +9,9 @@ const stage = element('stage');
 const getPhone = () => frame.contentWindow.simulatedPhone;
 
 const fitPhone = () => {
-    frame.style.scale = Math.min(1, (stage.clientWidth - MARGIN) / frame.offsetWidth, (stage.clientHeight - MARGIN) / frame.offsetHeight);
+    const scale = Math.min(1, (stage.clientWidth - MARGIN) / frame.offsetWidth, (stage.clientHeight - MARGIN) / frame.offsetHeight);
+
+    frame.style.transform = `translate(-50%, -50%) scale(${scale})`;
 };
 
 const replayFile = async (file) => {

@@ -1,0 +1,3 @@
+import {packCompanion} from './lib/setup.mjs';
+
+packCompanion('--zip-into', 'dist');
