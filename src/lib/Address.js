@@ -3,7 +3,6 @@ import ipaddr from 'ipaddr.js';
 const LOCAL_RANGES = ['private', 'loopback', 'linkLocal', 'uniqueLocal'];
 const NAME = /^([a-z0-9]([a-z0-9-]{0,61}[a-z0-9])?\.){1,8}[a-z]{2,63}$/;
 const UNFINISHED_IPV4 = /^\d{1,3}(\.\d{1,3}){0,2}$/;
-const UNKNOWN_ADDRESS = '0.0.0.0';
 
 export const isLocalAddress = (text) => ipaddr.isValid(text) && LOCAL_RANGES.includes(ipaddr.process(text).range());
 
@@ -51,7 +50,7 @@ export const sharesNetwork = (host, {type, ipAddress, subnet}) => {
         return false;
     }
 
-    if (![host, ipAddress, subnet].every((text) => text && text !== UNKNOWN_ADDRESS && ipaddr.IPv4.isValid(text))) {
+    if (![host, ipAddress, subnet].every((text) => text && ipaddr.IPv4.isValid(text))) {
         return null;
     }
 

@@ -92,7 +92,9 @@ export const openChannel = ({host, port, onOpen, onClose}) => {
         call: async (method, params) => {
             try {
                 return await requester.request(method, params);
-            } catch ({data, message}) {
+            } catch (error) {
+                const {data, message} = error;
+
                 throw new LinkError(data?.reason ?? (message === 'linkLost' ? message : 'failed'), data?.detail);
             }
         },

@@ -68,6 +68,7 @@ export const createReports = (link, recordings) => {
     return {
         loaded,
         isSaved,
+        isHeld: (id) => held.has(id),
 
         send: (report) => {
             held.set(report.id, report);

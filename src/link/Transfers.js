@@ -145,21 +145,18 @@ export const createTransfers = (link) => {
     };
 
     // The app was closed while it saved. If the take is another phone's, the companion says so.
-    const resumeAbandoned = () => {
-        if (link.isOperator() && link.hasCapability('autoSave')) {
-            saveAll(({takeId, phoneState}) => takes.get(takeId)?.state === 'saving' && ['pending', 'transferring'].includes(phoneState));
-        }
-    };
+    const isAbandoned = ({id, takeId, phoneState}) =>
+        link.isOperator() &&
+        link.hasCapability('autoSave') &&
+        takes.get(takeId)?.state === 'saving' &&
+        ['pending', 'transferring'].includes(phoneState) &&
+        !reports.isHeld(id);
 
-    link.on('status', advance);
+    link.on('status', () => saveAll(isAbandoned));
 
     link.on('state', ({roles}) => {
         if (link.getStatus().state === 'connected') {
-            if (roles) {
-                resumeAbandoned();
-            }
-
-            advance();
+            saveAll((recording) => roles && isAbandoned(recording));
         }
     });
 
