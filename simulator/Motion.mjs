@@ -9,10 +9,16 @@ const TURNING_SPEED_DEG = 90;
 
 const turnAbout = (axis, degrees) => quat.setAxisAngle([], axis, glMatrix.toRadian(degrees));
 
+// Looking straight up or down there is no heading, but the phone's own right is level.
+const levelRightOf = (rotation) => {
+    const right = vec3.cross([], vec3.transformQuat([], [0, 0, -1], rotation), UP);
+
+    return vec3.length(right) > 1e-4 ? vec3.normalize([], right) : vec3.transformQuat([], [1, 0, 0], rotation);
+};
+
 /** A pose (Y up) after level travel in metres along its heading, and after panning right, tilting up and rolling clockwise. */
 export const movePose = ({position, rotation}, {forward = 0, right = 0, up = 0, panDeg = 0, tiltDeg = 0, rollDeg = 0}) => {
-    const [x, , z] = vec3.transformQuat([], [1, 0, 0], rotation);
-    const levelRight = vec3.normalize([], [x, 0, z]);
+    const levelRight = levelRightOf(rotation);
     const levelForward = vec3.cross([], UP, levelRight);
     const turns = [turnAbout(UP, -panDeg), rotation, turnAbout([1, 0, 0], tiltDeg), turnAbout([0, 0, 1], -rollDeg)];
 

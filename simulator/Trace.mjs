@@ -66,6 +66,10 @@ export const parseTrace = (text) => {
         throw new Error('The trace needs at least two poses.');
     }
 
+    if (samples.at(-1).nanoseconds - samples[0].nanoseconds < (samples.length - 1) * NANOSECONDS_PER_MS) {
+        throw new Error('The poses of the trace are under a millisecond apart. Its first column must be in nanoseconds.');
+    }
+
     const turn = findUprightTurn(samples);
 
     return samples.map(({nanoseconds, position, rotation}) => ({
