@@ -298,6 +298,19 @@ describe('with the link down', () => {
         await set.join(set.standIn);
         await expectFailureThenRetry(set, 'downloadFailed');
     });
+
+    test('that late news does not undo a save that another phone made meanwhile', async () => {
+        const set = await openSet({finishesFiles: false});
+
+        await shoot(set);
+        set.standIn.cutLinks();
+        await set.exhaustRetries(set.standIn);
+        set.standIn.change(({recordings}) => Object.assign(recordings[0], {macState: 'saved', phoneState: 'saved'}));
+        await set.join(set.standIn);
+        await settle(set);
+
+        expect(set.standIn.sent('recording.report')).toEqual([]);
+    });
 });
 
 test('an app that was closed while saving finishes the job when it is back', async () => {

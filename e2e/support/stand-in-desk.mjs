@@ -11,9 +11,9 @@ export const LIMITS = {
     fStop: {min: 0.7, max: 32},
     focusDistanceM: {min: 0.05, max: 1000},
     segmentSeconds: {min: 0.2, max: 120},
-    heightAboveM: {min: 0, max: 1000},
+    heightAboveM: {min: 0.05, max: 100},
     nameLength: 40,
-    samplesPerMessage: 240,
+    samplesPerMessage: 1024,
 };
 
 export const refusal = (reason, detail) => Object.assign(new Error(`Refused: ${reason}`), {data: {reason, detail}});
@@ -112,11 +112,9 @@ export const createDesk = ({cameraNames, recordingBytes}) => {
     };
 
     const settle = (take) => {
-        const isOpen = ({id, macState, phoneState}) => macState === 'writing' || (saverByRecording.has(id) && UNSETTLED.includes(phoneState));
+        const isOpen = ({macState, phoneState}) => macState === 'writing' || UNSETTLED.includes(phoneState);
 
-        if (take.state === 'saving' && !recordingsOf(take).some(isOpen)) {
-            take.state = 'done';
-        }
+        take.state = recordingsOf(take).some(isOpen) ? 'saving' : 'done';
     };
 
     const start = ({id = randomUUID(), play}) => {

@@ -4,6 +4,8 @@ import {isUnanswered} from './LinkError';
 
 const STORAGE_KEY = 'unreportedSaves';
 
+export const isOpen = ({phoneState}) => phoneState === 'pending' || phoneState === 'transferring';
+
 const readUnreportedSaves = async () => {
     try {
         return [...JSON.parse(await readStored(STORAGE_KEY))];
@@ -22,6 +24,16 @@ export const createReports = (link, recordings) => {
 
     const store = () => writeStored(STORAGE_KEY, JSON.stringify([...held.keys()].filter(isSaved))).catch(reportError);
 
+    const forget = (id) => {
+        const wasStored = isSaved(id);
+
+        held.delete(id);
+
+        if (wasStored) {
+            store();
+        }
+    };
+
     // Resolves with the error, or with null once the companion has accepted the report.
     const deliver = async (report) => {
         const {id} = report;
@@ -37,21 +49,25 @@ export const createReports = (link, recordings) => {
             return error;
         }
 
-        if (error && isUnanswered(error)) {
+        // The queue repeats its own claims, so only results are kept.
+        if (error && isUnanswered(error) && !isOpen(report)) {
             due.add(id);
-        } else if (!isSaved(id)) {
-            held.delete(id);
-        } else if (!error) {
-            held.delete(id);
-            store();
+        } else if (!error || !isSaved(id)) {
+            forget(id);
         }
 
         return error;
     };
 
     const deliverDue = () => {
-        if (link.isOperator()) {
-            [...due].filter((id) => recordings.has(id)).forEach((id) => deliver(held.get(id)));
+        for (const id of link.isOperator() ? [...due] : []) {
+            // Another phone may have saved it meanwhile, and an old failure must not undo that.
+            if (recordings.get(id)?.phoneState === 'saved') {
+                due.delete(id);
+                forget(id);
+            } else if (recordings.has(id)) {
+                deliver(held.get(id));
+            }
         }
     };
 

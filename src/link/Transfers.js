@@ -7,7 +7,7 @@ import {openSystemSettings} from '../device/Permissions';
 import {isPhotosBlocked} from '../device/Photos';
 import {createLiveValue} from '../lib/LiveValue';
 import {followRecords} from './Records';
-import {createReports} from './Reports';
+import {createReports, isOpen} from './Reports';
 import {failure, saveRecording} from './Save';
 
 const MAX_SIZE_BYTES = 4294967296;
@@ -145,12 +145,12 @@ export const createTransfers = (link) => {
     };
 
     // The app was closed while it saved. If the take is another phone's, the companion says so.
-    const isAbandoned = ({id, takeId, phoneState}) =>
+    const isAbandoned = (recording) =>
         link.isOperator() &&
         link.hasCapability('autoSave') &&
-        takes.get(takeId)?.state === 'saving' &&
-        ['pending', 'transferring'].includes(phoneState) &&
-        !reports.isHeld(id);
+        takes.get(recording.takeId)?.state === 'saving' &&
+        isOpen(recording) &&
+        !reports.isHeld(recording.id);
 
     link.on('status', () => saveAll(isAbandoned));
 
