@@ -1,7 +1,7 @@
 import {TurboModuleRegistry} from 'react-native';
 
 const IDENTIFIER = /^[A-Za-z]+$/;
-const FRAME = /^\s+at ([\w$.<>]+) \((?:.*[/ ])?([\w.]+)[^/]*(:\d+:\d+)\)$/;
+const FRAME = /^\s+at ([\w$.<>]+) \((?:.*[/ ])?([\w.]+:\d+:\d+)\)$/;
 
 const framesOf = (error) =>
     String(error?.stack ?? '')
@@ -9,7 +9,7 @@ const framesOf = (error) =>
         .split('\n')
         .map((line) => line.match(FRAME))
         .filter(Boolean)
-        .map(([, name, file, position]) => `    at ${name} (${file}${position})`);
+        .map(([, name, place]) => `    at ${name} (${place})`);
 
 // A message can quote an address, the pairing code, a pose or a name, and no pattern finds every name.
 // So the message stays on the phone: a report holds the error's type, its reason code and the stack.

@@ -1,4 +1,4 @@
-import React, {useImperativeHandle, useState} from 'react';
+import {useImperativeHandle, useState} from 'react';
 import {Platform, StyleSheet} from 'react-native';
 import {Images, NativeNitroImage} from 'react-native-nitro-image';
 import {callback} from 'react-native-nitro-modules';

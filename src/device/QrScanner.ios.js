@@ -1,4 +1,3 @@
-import React from 'react';
 import {StyleSheet} from 'react-native';
 import {Camera, useObjectOutput} from 'react-native-vision-camera';
 

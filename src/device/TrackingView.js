@@ -1,4 +1,4 @@
-import React, {useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {isARSupportedOnDevice, ViroARScene, ViroARSceneNavigator, ViroARTrackingReasonConstants, ViroTrackingStateConstants} from '@reactvision/react-viro';
 import {poseFromAr} from '../lib/ArSample';
