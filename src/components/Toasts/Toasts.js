@@ -1,0 +1,45 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import {useSelector} from 'react-redux';
+import {selectNotice} from '../../reducers/selectors';
+import {sized, SPACE, TOUCH} from '../../Theme';
+import {Callout} from '../Callout/Callout';
+import {IconButton} from '../IconButton/IconButton';
+
+// Narrow and raised, so that a toast covers neither REC nor a screen's bottom buttons.
+const FRAME = {width: '70%', minWidth: 300, maxWidth: sized(420)};
+
+const CLEARANCE = 2 * TOUCH + SPACE.wide;
+
+const Message = ({type, props: {text, values}, isVisible, hide}) => {
+    const {t} = useTranslation();
+    const dismiss = <IconButton icon="close" label={t('common.dismiss')} tone="muted" onPress={() => hide()} />;
+
+    return (
+        isVisible && (
+            <View style={FRAME}>
+                <Callout tone={type === 'error' ? 'danger' : 'good'} text={t(text, values)} accessory={dismiss} />
+            </View>
+        )
+    );
+};
+
+const renderMessage = (toast) => <Message {...toast} />;
+
+const KINDS = {success: renderMessage, error: renderMessage};
+
+export const Toasts = () => {
+    const notice = useSelector(selectNotice);
+    const insets = useSafeAreaInsets();
+
+    useEffect(() => {
+        if (notice) {
+            Toast.show({type: notice.kind, props: notice, autoHide: notice.kind !== 'error'});
+        }
+    }, [notice]);
+
+    return <Toast config={KINDS} position="bottom" bottomOffset={insets.bottom + CLEARANCE} visibilityTime={2000} />;
+};

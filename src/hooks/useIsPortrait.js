@@ -1,0 +1,7 @@
+import {useWindowDimensions} from 'react-native';
+
+export const useIsPortrait = () => {
+    const {width, height} = useWindowDimensions();
+
+    return height > width;
+};
