@@ -111,11 +111,8 @@ export const createRig = () => {
             isStraightening = true;
         },
 
-        // The phone moves and the camera doesn't.
-        watch: (sample) => {
-            track(sample);
-            grip = null;
-        },
+        // The phone moves and the camera doesn't. Nothing is smoothed, or the filter's lag would play out after Resume.
+        watch: restartHand,
 
         follow: (sample) => {
             const before = track(sample);

@@ -1,8 +1,11 @@
 import {clamp} from './Numbers';
 
-// Phones deliver frames on a 60 Hz beat, using every beat or skipping some.
+// Phones deliver frames on a beat close to 60 Hz, using every beat or skipping some.
 const NOMINAL_BEAT_MS = 1000 / 60;
 const BEAT_TOLERANCE = 0.02;
+
+// The nominal beat counts as much as this spread of beat numbers: about half a second of samples.
+const NOMINAL_WEIGHT = 2000;
 
 // An arrival may be this far ahead of its expected beat; any earlier, and it is a late one of the beat before.
 const EARLY_MS = 4;
@@ -10,34 +13,49 @@ const EARLY_MS = 4;
 // After a silence the beat's phase is unknown.
 const SILENCE_MS = 250;
 
-const LATE_GAIN = 0.01;
-const BEAT_GAIN = 0.002;
+const REMEMBERED_ARRIVALS = 240;
 
-// Samples reach JavaScript late by a varying amount, but never early. So the earliest arrivals show where the beat is:
-// an early one pulls the clock back at once, and a late one barely moves it.
+// The least-squares slope of time against beat number.
+const beatLengthOf = (arrivals) => {
+    const meanBeat = arrivals.reduce((sum, {beat}) => sum + beat, 0) / arrivals.length;
+    let covariance = NOMINAL_WEIGHT * NOMINAL_BEAT_MS;
+    let variance = NOMINAL_WEIGHT;
+
+    arrivals.forEach(({beat, ms}) => {
+        covariance += (beat - meanBeat) * (ms - arrivals[0].ms);
+        variance += (beat - meanBeat) * (beat - meanBeat);
+    });
+
+    return clamp(covariance / variance, NOMINAL_BEAT_MS * (1 - BEAT_TOLERANCE), NOMINAL_BEAT_MS * (1 + BEAT_TOLERANCE));
+};
+
+// Samples reach JavaScript late by a varying amount, but never early. So the beat is the line that runs just under the recent arrivals.
 export const createSampleClock = () => {
+    let arrivals = [];
     let beatMs = NOMINAL_BEAT_MS;
     let last = -Infinity;
 
+    const fit = (ms) => {
+        const previous = arrivals[arrivals.length - 1];
+        const isInStep = previous !== undefined && ms - previous.stamp <= SILENCE_MS;
+        const newest = {ms, stamp: ms, beat: isInStep ? previous.beat + Math.floor((ms - previous.stamp + EARLY_MS) / beatMs) : 0};
+
+        arrivals = isInStep ? arrivals.slice(1 - REMEMBERED_ARRIVALS).concat(newest) : [newest];
+        beatMs = beatLengthOf(arrivals);
+        newest.stamp = arrivals.reduce((earliest, arrival) => Math.min(earliest, arrival.ms + (newest.beat - arrival.beat) * beatMs), ms);
+
+        return newest.stamp;
+    };
+
     return (arrivalMs) => {
-        const elapsed = arrivalMs - last;
+        // A sample hard on the heels of another was queued behind a busy thread. Neither says anything about the beat.
+        const isHurried = arrivalMs - last < beatMs - EARLY_MS;
 
-        if (elapsed > SILENCE_MS) {
-            last = arrivalMs;
-
-            return last;
+        if (isHurried) {
+            arrivals.pop();
         }
 
-        const beats = Math.max(1, Math.floor((elapsed + EARLY_MS) / beatMs));
-        const lateness = elapsed - beats * beatMs;
-        const correction = lateness < 0 ? lateness : lateness * LATE_GAIN;
-
-        // Samples that queued up behind a busy thread say nothing about the beat.
-        if (lateness > -EARLY_MS) {
-            beatMs = clamp(beatMs + (BEAT_GAIN * correction) / beats, NOMINAL_BEAT_MS * (1 - BEAT_TOLERANCE), NOMINAL_BEAT_MS * (1 + BEAT_TOLERANCE));
-        }
-
-        last = Math.max(last, arrivalMs - (lateness - correction));
+        last = Math.max(last, isHurried ? arrivalMs : fit(arrivalMs));
 
         return last;
     };

@@ -8,11 +8,11 @@ const FEET = "ft|foot|feet|'|피트";
 const INCHES = `in|inch|inches|"|''|인치`;
 const MILLIMETRES = 'mm|millimet(?:er|re)s?|밀리(?:미터)?|미리';
 
-const NUMBER_AND_UNIT = new RegExp(`^([+-]?) ?(${NUMBER}) ?(\\D*)$`);
-const FEET_AND_INCHES = new RegExp(`^(\\d+) ?(?:${FEET}) ?(${NUMBER}) ?(?:${INCHES})?$`);
+const NUMBER_AND_UNIT = new RegExp(`^([+-]?) ?(${NUMBER}) ?(\\D*?)\\.?$`);
+const FEET_AND_INCHES = new RegExp(`^(\\d+) ?(?:${FEET})\\.? ?(\\d[\\d.,]*) ?(?:${INCHES})?\\.?$`);
 const INFINITY = /^(?:inf|infinity|∞|무한대?)$/;
 
-const unit = (names, factor = 1) => ({pattern: new RegExp(`^(?:${names})\\.?$`), factor});
+const unit = (names, factor = 1) => ({pattern: new RegExp(`^(?:${names})$`), factor});
 
 // A bare number is always in the field's own unit.
 const KINDS = {
@@ -45,11 +45,14 @@ const numbersIn = (digits) => NOTATIONS.filter(({pattern}) => pattern.test(digit
 const tidy = (text) =>
     text.normalize('NFKC').toLowerCase().replace(/[‘’′]/g, "'").replace(/[“”]/g, '"').replace(/[−–]/g, '-').replace(/。/g, '.').replace(/\s+/g, ' ').trim();
 
-const readingsOf = (text, {prefix = '', units}) => {
+const readingsOf = (text, {prefix = '', units, isWhole}) => {
     const [, sign, digits = '', unitName] = NUMBER_AND_UNIT.exec(text.replace(prefix, '')) ?? [];
     const factor = unitName ? units.find(({pattern}) => pattern.test(unitName))?.factor : 1;
 
-    return factor ? numbersIn(digits).map((number) => (sign === '-' ? -number : number) * factor) : [];
+    // Nobody gives a frame three decimals, so there either mark groups thousands.
+    const numbers = numbersIn(isWhole ? digits.replace(/[.,](?=\d{3}\b)/g, '') : digits);
+
+    return factor ? numbers.map((number) => (sign === '-' ? -number : number) * factor) : [];
 };
 
 const distancesIn = (text, max) => {
@@ -65,9 +68,7 @@ const distancesIn = (text, max) => {
 export const parseTypedValue = (typed, kind, {min, max}) => {
     const text = tidy(typed);
     const readings = (kind === 'distanceM' ? distancesIn(text, max) : readingsOf(text, KINDS[kind])).map((value) => roundTo(value, 6));
-
-    // Nobody gives a frame three decimals, so there the larger reading is the one meant.
-    const candidates = KINDS[kind].isWhole ? readings.slice(-1).filter(Number.isInteger) : readings;
+    const candidates = KINDS[kind].isWhole ? readings.filter(Number.isInteger) : readings;
     const allowed = candidates.filter((value) => value >= min && value <= max);
 
     if (allowed.length === 0) {

@@ -24,7 +24,7 @@ export const createMovement = (link, onVisibleMove = () => {}) => {
     const pose = createLiveValue(null);
     const status = createLiveValue({paused: true, tracking: 'unavailable', offerLevel: false});
 
-    const mirror = createMirror(link, (before, push) => followMirror(before, push));
+    const mirror = createMirror(link, (before) => followMirror(before));
     const pauseSwitch = createPauseSwitch(link, mirror, () => refresh());
     const sender = createPoseSender(link, mirror, onVisibleMove);
 
@@ -59,27 +59,30 @@ export const createMovement = (link, onVisibleMove = () => {}) => {
         pose.set(rig.pose());
     };
 
-    const send = (t) => {
+    const advanceTo = (t) => {
         if (ticker !== null && t > advancedAt) {
             rig.advance(Math.min(t - advancedAt, LONGEST_PUSH_MS) / 1000, mirror.mode === 'terrain' ? {...sticks, lift: 0} : sticks, isHandHeld());
             advancedAt = t;
         }
+    };
 
+    const send = (t) => {
+        advanceTo(t);
         hasTakenOver = true;
         sender.add(t, rig.pose());
         pose.set(rig.pose());
     };
 
-    const sendWithoutSample = () => {
+    const unlessSamplesFlow = (act) => {
         const now = performance.now();
 
         if (now - followedAt > SAMPLE_PATIENCE_MS) {
-            send(now);
+            act(now);
         }
     };
 
     const tick = () => {
-        sendWithoutSample();
+        unlessSamplesFlow(send);
         refresh();
     };
 
@@ -88,7 +91,7 @@ export const createMovement = (link, onVisibleMove = () => {}) => {
 
         if (needsTicker && ticker === null) {
             // The pose at rest marks where the move begins in the take.
-            sendWithoutSample();
+            unlessSamplesFlow(send);
             advancedAt = performance.now();
             ticker = setInterval(tick, TICK_MS);
         } else if (!needsTicker && ticker !== null) {
@@ -102,15 +105,16 @@ export const createMovement = (link, onVisibleMove = () => {}) => {
     const moveSticks = (changes) => {
         const next = {...sticks, ...changes};
 
-        if (ticker !== null && !areSticksHeld(next)) {
-            sendWithoutSample();
+        // The old deflection counts up to this moment, and a release ends the move here and not at the last tick.
+        if (ticker !== null) {
+            unlessSamplesFlow(areSticksHeld(next) ? advanceTo : send);
         }
 
         sticks = next;
         refresh();
     };
 
-    const followMirror = (before, push) => {
+    const followMirror = (before) => {
         const {target} = mirror;
         const isNewEpoch = target?.id !== before.target?.id || target?.epoch !== before.target?.epoch;
 
@@ -128,7 +132,7 @@ export const createMovement = (link, onVisibleMove = () => {}) => {
             sticks = CENTRED_STICKS;
         }
 
-        pauseSwitch.followMirror(before, push);
+        pauseSwitch.followMirror(before);
         refresh();
     };
 

@@ -3,7 +3,6 @@ import {canOperate} from './Mirror';
 // Whether this phone is paused. The phone decides and the companion only mirrors it, except that Reset pauses from there.
 export const createPauseSwitch = (link, mirror, onChange) => {
     let isPaused = true;
-    let isPausedByReset = false;
     let callsInFlight = 0;
     let epochWhenTold = null;
 
@@ -11,7 +10,6 @@ export const createPauseSwitch = (link, mirror, onChange) => {
     const noticeReset = () => {
         if (canOperate(mirror) && callsInFlight === 0 && mirror.isPaused && mirror.target?.epoch !== epochWhenTold && !isPaused) {
             isPaused = true;
-            isPausedByReset = true;
             onChange();
         }
     };
@@ -34,7 +32,6 @@ export const createPauseSwitch = (link, mirror, onChange) => {
 
     const set = (paused) => {
         isPaused = paused;
-        isPausedByReset = false;
         tellCompanion();
         onChange();
     };
@@ -44,13 +41,11 @@ export const createPauseSwitch = (link, mirror, onChange) => {
 
         set,
 
-        followMirror: (before, push) => {
+        followMirror: (before) => {
             if (mirror.role !== before.role) {
                 set(true);
             } else if (mirror.isConnected && !before.isConnected) {
                 tellCompanion();
-            } else if (isPausedByReset && push.takes?.some((take) => take.state === 'recording')) {
-                set(false);
             } else {
                 noticeReset();
             }
