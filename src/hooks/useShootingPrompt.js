@@ -3,9 +3,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {openSystemSettings} from '../device/Permissions';
+import {refusalText} from '../reducers/notice';
 import {selectControlTarget, selectIsOperator, selectMode, selectReviewedTake, selectRobot, selectStatus} from '../reducers/selectors';
 import {resumeMovement} from '../reducers/shooting';
-import {movement} from '../shoot/Shoot';
+import {movement, viewfinder} from '../shoot/Shoot';
 import {useLinkLoss} from './useLinkLoss';
 import {useLiveValue} from './useLiveValue';
 import {useSend} from './useSend';
@@ -20,6 +21,7 @@ const useScenePrompt = () => {
     const hasCamera = useSelector((state) => Boolean(selectControlTarget(state)));
     const reviewed = useSelector(selectReviewedTake);
     const {running} = useSelector(selectRobot);
+    const noPicture = useLiveValue(viewfinder.refusal);
 
     const offer = (label, onPress) => (isOperator ? [{label: t(label), isPrimary: true, onPress}] : []);
 
@@ -33,6 +35,10 @@ const useScenePrompt = () => {
 
     if (!hasCamera) {
         return {text: t('cameras.empty'), actions: offer('cameras.title', () => navigation.navigate('Cameras'))};
+    }
+
+    if (noPicture) {
+        return {text: t(refusalText(noPicture)), tone: 'caution'};
     }
 
     return running ? {text: t('prompts.robotRunning')} : null;

@@ -1,9 +1,11 @@
-export const clampUnit = (position) => Math.min(Math.max(position, 0), 1);
+import {clamp, roundTo} from './Numbers';
+
+export const clampUnit = (position) => clamp(position, 0, 1);
 
 // An even scale in whole steps, of the same shape as the optics' scales.
 export const linearScale = ({min, max}, stepSize, detents = [min, max]) => {
     const toPosition = (value) => clampUnit((value - min) / (max - min || 1));
-    const fromPosition = (position) => Number((min + Math.round((position * (max - min)) / stepSize) * stepSize).toFixed(6));
+    const fromPosition = (position) => roundTo(min + Math.round((position * (max - min)) / stepSize) * stepSize, 6);
 
     return {toPosition, fromPosition, detents: [...new Set(detents)], step: (value, direction) => fromPosition(toPosition(value + direction * stepSize))};
 };

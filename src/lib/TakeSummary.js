@@ -1,3 +1,5 @@
+import {clamp} from './Numbers';
+
 const SIZE_UNITS = ['kB', 'MB', 'GB'];
 
 // Work in progress outranks a failure, so the badge keeps asking for patience until every file is settled.
@@ -10,7 +12,7 @@ const twoDigits = (number) => String(number).padStart(2, '0');
 export const formatClock = (seconds) => `${twoDigits(Math.floor(seconds / 60))}:${twoDigits(Math.floor(seconds % 60))}`;
 
 export const formatSize = (bytes) => {
-    const power = Math.min(Math.max(Math.floor(Math.log10(bytes) / 3), 1), SIZE_UNITS.length);
+    const power = clamp(Math.floor(Math.log10(bytes) / 3), 1, SIZE_UNITS.length);
 
     return `${(bytes / 1000 ** power).toFixed(power === 1 ? 0 : 1)} ${SIZE_UNITS[power - 1]}`;
 };

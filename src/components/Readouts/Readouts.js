@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useLiveValue} from '../../hooks/useLiveValue';
 import {attitudeOf} from '../../lib/Attitude';
+import {formatDistance} from '../../lib/OpticsScales';
 import {selectIsConnected} from '../../reducers/selectors';
 import {movement, viewfinder} from '../../shoot/Shoot';
 import {layout, SPACE} from '../../Theme';
@@ -31,7 +32,7 @@ const PoseReadouts = () => {
     return (
         pose && (
             <>
-                <Readout icon="arrow-expand-vertical" name={t('readouts.height')} value={`${pose.position[2].toFixed(2)} m`} />
+                <Readout icon="arrow-expand-vertical" name={t('readouts.height')} value={formatDistance(pose.position[2])} />
                 <Readout icon="angle-acute" name={t('readouts.tilt')} value={`${Math.round(attitudeOf(pose.rotation).tiltDeg)}°`} />
             </>
         )
