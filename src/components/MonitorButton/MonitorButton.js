@@ -5,15 +5,14 @@ import {HAIRLINE, layout, PALETTES, SPACE, TOUCH} from '../../Theme';
 
 const ACTIONS = [{name: 'activate'}];
 
-// A thumb that is also holding the phone slides and lingers.
-const FORGIVING = {maxDuration: 2000, maxDistance: 30};
-
 // A gesture rather than a Pressable, which would ignore a third finger while two sticks are held.
 export const MonitorButton = ({label, onPress, isLit = false, disabled = false, style, children, ...rest}) => {
     const [isPressed, setIsPressed] = useState(false);
 
     const tap = useTapGesture({
-        ...FORGIVING,
+        // A thumb that is also holding the phone slides and lingers.
+        maxDuration: 2000,
+        maxDistance: 30,
         disableReanimated: true,
         enabled: !disabled,
         onBegin: () => setIsPressed(true),
