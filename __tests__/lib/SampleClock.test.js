@@ -19,7 +19,7 @@ const stampErrors = (times, arrivals) => arrivals.map(createSampleClock()).map((
 test('a stamp never goes backwards or ahead of its arrival', () => {
     checkProperty(
         fc.property(fc.array(fc.oneof(fc.constant(0), between(0, 40), between(0, 2000)), {maxLength: 200, size: 'max'}), (gaps) => {
-            const arrivals = timesFrom(gaps);
+            const arrivals = timesFrom([...new Array(40).fill(1000 / 60), ...gaps]);
             const stamps = arrivals.map(createSampleClock());
 
             expect(stamps.filter((stamp, index) => stamp > arrivals[index] || stamp < stamps[index - 1])).toEqual([]);
@@ -52,4 +52,20 @@ test('the clock is back on the beat right after a frozen thread', () => {
     const arrivals = times.map((t, index) => (index > 100 && index <= 160 ? times[160] + 7 : t));
 
     expect(Math.max(...stampErrors(times, arrivals).slice(161).map(Math.abs))).toBeLessThan(0.5);
+});
+
+test.each([60, 30])('at %d Hz, samples that queue behind a 200 ms hiccup keep their own times', (rateHz) => {
+    const times = timesFrom(new Array(300).fill(1000 / rateHz));
+    const arrivals = times.map((t, index) => (index > 100 ? Math.max(t, times[100] + 205) : t));
+
+    expect(Math.max(...stampErrors(times, arrivals).map(Math.abs))).toBeLessThan(0.5);
+});
+
+test.each([
+    [1, 0],
+    [5, 1],
+])('when the tracker skips %d frames, %d samples are misdated', (skipped, misdated) => {
+    const times = timesFrom(new Array(300).fill(1000 / 60)).filter((_, index) => index < 100 || index >= 100 + skipped);
+
+    expect(stampErrors(times, times).filter((error) => Math.abs(error) > 0.001)).toHaveLength(misdated);
 });

@@ -15,6 +15,10 @@ const SILENCE_MS = 250;
 
 const REMEMBERED_ARRIVALS = 240;
 
+// A source is steady when this many of its latest gaps are alike.
+const LATEST_GAPS = 30;
+const STEADY_GAPS = 27;
+
 // The least-squares slope of time against beat number.
 const beatLengthOf = (arrivals) => {
     const meanBeat = arrivals.reduce((sum, {beat}) => sum + beat, 0) / arrivals.length;
@@ -29,11 +33,23 @@ const beatLengthOf = (arrivals) => {
     return clamp(covariance / variance, NOMINAL_BEAT_MS * (1 - BEAT_TOLERANCE), NOMINAL_BEAT_MS * (1 + BEAT_TOLERANCE));
 };
 
+// The beats from one sample to the next, or Infinity for a source that keeps no steady pace.
+const steadyStrideOf = (arrivals) => {
+    const latest = arrivals.slice(-LATEST_GAPS - 1);
+    const gaps = latest.slice(1).map(({beat}, index) => beat - latest[index].beat);
+    const stride = Math.min(...gaps);
+
+    return gaps.filter((gap) => gap === stride).length >= STEADY_GAPS ? stride : Infinity;
+};
+
 // Samples reach JavaScript late by a varying amount, but never early. So the beat is the line that runs just under the recent arrivals.
 export const createSampleClock = () => {
     let arrivals = [];
     let beatMs = NOMINAL_BEAT_MS;
     let last = -Infinity;
+    let backlogAt = null;
+
+    const isHardAfter = (earlierMs, ms) => ms - earlierMs < beatMs - EARLY_MS;
 
     const fit = (ms) => {
         const previous = arrivals[arrivals.length - 1];
@@ -47,15 +63,30 @@ export const createSampleClock = () => {
         return newest.stamp;
     };
 
-    return (arrivalMs) => {
-        // A sample hard on the heels of another was queued behind a busy thread. Neither says anything about the beat.
-        const isHurried = arrivalMs - last < beatMs - EARLY_MS;
+    // When a steady source misses two turns or more, the thread was busy and its samples are queued: each belongs to the next turn.
+    const backlogStamp = (ms) => {
+        const strideMs = steadyStrideOf(arrivals) * beatMs;
+        const lateness = ms - last - strideMs + EARLY_MS;
+        const isQueued = backlogAt === null ? lateness >= 2 * strideMs && ms - last <= SILENCE_MS : lateness >= beatMs && isHardAfter(backlogAt, ms);
 
-        if (isHurried) {
-            arrivals.pop();
+        backlogAt = isQueued ? ms : null;
+
+        return isQueued ? last + strideMs : null;
+    };
+
+    const beatStamp = (ms) => {
+        if (!isHardAfter(last, ms)) {
+            return fit(ms);
         }
 
-        last = Math.max(last, isHurried ? arrivalMs : fit(arrivalMs));
+        // The one before must have been very late, or the source is faster than the beat. Neither belongs in the fit.
+        arrivals.pop();
+
+        return ms;
+    };
+
+    return (arrivalMs) => {
+        last = Math.max(last, backlogStamp(arrivalMs) ?? beatStamp(arrivalMs));
 
         return last;
     };
