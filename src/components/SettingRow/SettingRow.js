@@ -6,7 +6,7 @@ export const SettingRow = ({as: Container = View, label, note, children, ...rest
     <Container style={[layout.row, {minHeight: TOUCH}]} {...rest}>
         <View style={layout.fill}>
             <Label>{label}</Label>
-            {note && (
+            {Boolean(note) && (
                 <Label type="note" tone="muted">
                     {note}
                 </Label>

@@ -12,7 +12,7 @@ export const SettingSlider = ({name, scale, format, numerals}) => {
 
     return (
         <View>
-            <SettingRow label={label} note={t(`settings.notes.${name}`, {defaultValue: null})}>
+            <SettingRow label={label} note={t(`settings.notes.${name}`, '')}>
                 <Label type="strong">{format(value)}</Label>
             </SettingRow>
             <Slider label={label} scale={scale} value={value} valueText={format(value)} numerals={numerals} onChange={setValue} />

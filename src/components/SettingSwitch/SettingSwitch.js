@@ -6,5 +6,5 @@ export const SettingSwitch = ({name}) => {
     const {t} = useTranslation();
     const [isOn, setIsOn] = useSetting(name);
 
-    return <SwitchRow label={t(`settings.${name}`)} note={t(`settings.notes.${name}`, {defaultValue: null})} isOn={isOn} onChange={setIsOn} />;
+    return <SwitchRow label={t(`settings.${name}`)} note={t(`settings.notes.${name}`, '')} isOn={isOn} onChange={setIsOn} />;
 };

@@ -4,23 +4,25 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {useSelector} from 'react-redux';
+import {useIsPortrait} from '../../hooks/useIsPortrait';
 import {selectNotice} from '../../reducers/selectors';
 import {sized, SPACE, TOUCH} from '../../Theme';
 import {Callout} from '../Callout/Callout';
 import {IconButton} from '../IconButton/IconButton';
 
-// Narrow and raised, so that a toast covers neither REC nor a screen's bottom buttons.
-const FRAME = {width: '70%', minWidth: 300, maxWidth: sized(420)};
+// Narrow enough to fit between the sticks, and raised above a screen's bottom buttons.
+const FRAME = {portrait: {width: '90%', maxWidth: sized(420)}, landscape: {width: '34%', maxWidth: sized(420), marginLeft: TOUCH}};
 
-const CLEARANCE = 2 * TOUCH + SPACE.wide;
+const CLEARANCE = 2 * TOUCH + SPACE.large;
 
 const Message = ({type, props: {text, values}, isVisible, hide}) => {
     const {t} = useTranslation();
+    const isPortrait = useIsPortrait();
     const dismiss = <IconButton icon="close" label={t('common.dismiss')} tone="muted" onPress={() => hide()} />;
 
     return (
         isVisible && (
-            <View style={FRAME}>
+            <View style={isPortrait ? FRAME.portrait : FRAME.landscape}>
                 <Callout tone={type === 'error' ? 'danger' : 'good'} text={t(text, values)} accessory={dismiss} />
             </View>
         )
