@@ -149,6 +149,7 @@ export const createDesk = ({cameraNames, recordingBytes}) => {
         const recording = find(state.recordings, id);
         const saver = saverByRecording.get(id) ?? phone;
 
+        refuseIf(find(state.takes, recording.takeId).state === 'recording', 'busy', 'recording');
         refuseIf(saver !== phone && UNSETTLED.includes(recording.phoneState), 'busy', 'otherPhone');
         saverByRecording.set(id, phone);
         Object.assign(recording, {phoneState, errorText, phoneProgress: phoneState === 'saved' ? 1 : 0});
