@@ -1,7 +1,9 @@
 import {glMatrix, quat, vec3} from 'gl-matrix';
 
 export const SAMPLE_INTERVAL_MS = 1000 / 60;
-export const RESTING_POSE = {position: [0, 0, 0], rotation: [0, 0, 0, 1]};
+
+// Level, but not to the last bit: the exact identity is what a tracker reports when it has nothing.
+export const RESTING_POSE = {position: [0, 0, 0], rotation: [1e-9, 0, 0, 1]};
 
 const UP = [0, 1, 0];
 const WALKING_SPEED = 1;

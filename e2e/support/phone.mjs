@@ -62,8 +62,14 @@ const leaveBench = async ({server, browser}) => {
 const followOrientation = (page, {width, height}) => {
     const [short, long] = [Math.min(width, height), Math.max(width, height)];
     const sizes = {portrait: {width: short, height: long}, landscape: {width: long, height: short}};
+    let turning = Promise.resolve();
 
-    return page.exposeFunction('turnPhone', (lock) => page.setViewportSize(sizes[lock] ?? {width, height}).catch(() => {}));
+    // One turn at a time. A turn fails only when the page has closed.
+    return page.exposeFunction('turnPhone', (lock) => {
+        turning = turning.then(() => page.setViewportSize(sizes[lock] ?? {width, height})).catch(() => {});
+
+        return turning;
+    });
 };
 
 /**

@@ -3,6 +3,7 @@ const DRAG_STEPS = 8;
 /** A point on the page: a locator's centre, or the fractions `x` and `y` of its box. */
 const pointOn = async (locator, {x = 0.5, y = 0.5} = {}) => {
     await locator.scrollIntoViewIfNeeded();
+    await locator.evaluate(() => window.phoneTurned);
 
     const box = await locator.boundingBox();
 

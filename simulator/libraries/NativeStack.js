@@ -1,10 +1,10 @@
 import {createNativeStackNavigator as createBrowserNavigator} from '@react-navigation/native-stack';
-import {useEffect} from 'react';
+import {useLayoutEffect} from 'react';
 
 // A browser ignores a screen's `orientation`, so whoever holds the simulated phone is asked to turn it.
 const OrientationLock = ({orientation = 'default', children}) => {
-    useEffect(() => {
-        window.top.turnPhone?.(/portrait|landscape/.exec(orientation)?.[0] ?? null);
+    useLayoutEffect(() => {
+        window.phoneTurned = window.top.turnPhone?.(/portrait|landscape/.exec(orientation)?.[0] ?? null);
     }, [orientation]);
 
     return children;

@@ -1,6 +1,5 @@
 import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {RESTING_POSE} from '../Motion.mjs';
 import {CameraFeed} from '../phone/CameraFeed';
 import {effects, hardware, useHardware} from '../phone/Hardware';
 import {sensor} from '../phone/Sensor';
@@ -14,7 +13,7 @@ const STATE_AND_REASON = {unavailable: [1, 1], limited: [2, 1], tooFast: [2, 2],
 const ZERO = [0, 0, 0];
 
 const INVALID_TRANSFORMS = {
-    identity: ({position}) => toViroTransform({position, rotation: RESTING_POSE.rotation}),
+    identity: ({position}) => toViroTransform({position, rotation: [0, 0, 0, 1]}),
     zeros: () => ({position: ZERO, rotation: ZERO, forward: ZERO, up: ZERO}),
 };
 
