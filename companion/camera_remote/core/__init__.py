@@ -1,0 +1,1 @@
+"""Rules, maths and records. Nothing here imports bpy."""

@@ -1,0 +1,1 @@
+"""The WebSocket and HTTP server. Nothing here imports bpy."""

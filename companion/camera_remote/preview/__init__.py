@@ -1,0 +1,1 @@
+"""Pictures of the scene: for the viewfinder and for the videos."""

@@ -1,0 +1,51 @@
+from __future__ import annotations
+
+from typing import Any
+
+import gpu
+import numpy as np
+
+from ..core import clocks
+from ..core.picture import Picture
+from ..scene import context
+from ..scene.shot import View
+from .viewport import BorrowedView
+
+IDLE_S = 2.0
+
+
+class Capture:
+    """Draws the scene off screen. It works only from a timer; from a draw handler it crashes Blender."""
+
+    def __init__(self) -> None:
+        self._view = BorrowedView()
+        self._buffer: Any = None
+        self._drawn_at = 0.0
+
+    def draw(self, view: View, size: tuple[int, int]) -> Picture:
+        space, region = self._view.borrow()
+        if self._buffer is None or (self._buffer.width, self._buffer.height) != size:
+            self._free()
+            self._buffer = gpu.types.GPUOffScreen(*size)
+        window = context.window()
+        to_camera = context.matrix_of(view.pose).inverted()
+        self._buffer.draw_view3d(
+            window.scene, window.view_layer, space, region, to_camera, view.projection, do_color_management=True
+        )
+        pixels = self._buffer.texture_color.read()
+        pixels.dimensions = size[0] * size[1] * 4  # Unflattened, 3.4 hands it over scrambled.
+        self._drawn_at = clocks.now()
+        return Picture(size, np.frombuffer(pixels, np.uint8).reshape(size[1], -1)[::-1].copy())
+
+    def release_when_idle(self, now: float) -> None:
+        if self._buffer is not None and now - self._drawn_at > IDLE_S:
+            self.release()
+
+    def release(self) -> None:
+        self._view.give_back()
+        self._free()
+
+    def _free(self) -> None:
+        if self._buffer is not None:
+            self._buffer.free()
+            self._buffer = None

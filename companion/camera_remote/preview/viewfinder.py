@@ -1,0 +1,89 @@
+from __future__ import annotations
+
+import itertools
+import struct
+from collections.abc import Callable
+from dataclasses import dataclass, field
+from typing import Any
+
+from ..core import clocks
+from ..core.pacing import PictureWindow, picture_size
+from ..scene import context
+from ..scene.shot import View
+from .child import Child
+from .feed import Feed, Frame
+
+REMEMBERED_VIEWS = 128
+RESTART_AFTER_S = 2.0
+
+
+@dataclass
+class Watcher:
+    send: Callable[[bytes], None]
+    clock: clocks.PhoneClock
+    max_width: float
+    window: PictureWindow = field(default_factory=PictureWindow)
+    version: Any = None  # Of the last picture that it got.
+
+
+class Viewfinder:
+    """Sends each watching phone the newest picture as soon as it has room for one."""
+
+    def __init__(self) -> None:
+        self.watchers: dict[str, Watcher] = {}
+        self.views: dict[int, View] = {}  # What recent pictures showed, for taps on them.
+        self.ordered_at = 0.0
+        self._sequences = itertools.count(1)
+        self._jobs: dict[int, tuple[Frame, list[Watcher]]] = {}
+        self._encoder: Child | None = None
+
+    @property
+    def is_encoding(self) -> bool:
+        return bool(self._jobs)
+
+    def shoot(self, feed: Feed, long_side: int, recording_size: tuple[int, int] | None) -> None:
+        """Draws if somebody needs a picture. A video of the same camera sets the size, to share the draw."""
+        version = feed.version()
+        ready = [each for each in self.watchers.values() if each.version != version and each.window.is_open]
+        if self._jobs or not ready:
+            return
+        aspect = context.aspect()
+        by_size: dict[tuple[int, int], list[Watcher]] = {}
+        for watcher in ready:
+            wanted = min(watcher.max_width / min(aspect, 1), long_side) * watcher.window.scale
+            by_size.setdefault(picture_size(aspect, wanted), []).append(watcher)
+
+        self._encoder = self._encoder or Child("encode_jpeg.py")
+        frame = feed.frame(recording_size or max(by_size))
+        for size, watchers in by_size.items():
+            sequence = next(self._sequences)
+            frame.picture.write_tiff(self._encoder.spool / f"{sequence}.tif")
+            self._encoder.order(sequence, *size)
+            self._jobs[sequence] = frame, watchers
+        self.ordered_at = clocks.now()
+
+    def deliver(self) -> None:
+        if self._encoder is None or not self._jobs:
+            return
+        for sequence, (frame, watchers) in list(self._jobs.items()):
+            path = self._encoder.spool / f"{sequence}.jpg"
+            if not path.exists():
+                break
+            jpeg = path.read_bytes()
+            path.unlink()
+            del self._jobs[sequence]
+            self.views[sequence] = frame.view
+            self.views.pop(sequence - REMEMBERED_VIEWS, None)
+            for watcher in watchers:
+                t = frame.posed_at.t if frame.posed_at and frame.posed_at.clock is watcher.clock else 0.0
+                watcher.send(struct.pack("<Id", sequence, t) + jpeg)
+                watcher.window.sent(sequence, clocks.now())
+                watcher.version = frame.version
+        if self._encoder.exit_code is not None and clocks.now() - self.ordered_at > RESTART_AFTER_S:
+            self.close()
+
+    def close(self) -> None:
+        self._jobs.clear()
+        if self._encoder:
+            self._encoder.close(0)
+            self._encoder = None

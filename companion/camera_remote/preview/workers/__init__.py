@@ -1,0 +1,1 @@
+"""Scripts that run in a child Blender. The add-on never imports them."""

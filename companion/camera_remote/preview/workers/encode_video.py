@@ -1,0 +1,82 @@
+"""Writes an MP4 while the take runs. Each line "number count" shows number.tif for that many frames.
+
+Blender renders one endless image strip. After each frame, a handler waits for the next picture and points the strip
+at it.
+"""
+
+import json
+import os
+import runpy
+import shutil
+import signal
+import sys
+from collections.abc import Iterator
+from pathlib import Path
+from typing import Any
+
+import bpy
+
+LAST_FRAME = 1_000_000
+
+
+def pictures(spool: Path) -> Iterator[Path]:
+    shown = None
+    for line in sys.stdin:
+        number, count = map(int, line.split())
+        picture = spool / f"{number}.tif"
+        if shown and shown != picture:
+            shown.unlink()
+        shown = picture
+        yield from [picture] * count
+
+
+def prepare(scene: Any, job: dict[str, Any], first: Path) -> Any:
+    compat = runpy.run_path(str(Path(__file__).parents[2] / "scene" / "compat.py"))
+    render = scene.render
+    render.resolution_x, render.resolution_y = job["size"]
+    render.resolution_percentage = 100
+    render.fps, render.fps_base = job["fps"], job["fps_base"]
+    render.dither_intensity = 0
+    render.use_file_extension = False
+    # Relative to the working folder: Blender reads # and braces in a path as placeholders.
+    render.filepath = f"./{job['file_name']}"
+    compat["output_video"](render.image_settings)
+    render.ffmpeg.format, render.ffmpeg.codec, render.ffmpeg.audio_codec = "MPEG4", "H264", "NONE"
+    render.ffmpeg.constant_rate_factor, render.ffmpeg.ffmpeg_preset = "HIGH", "REALTIME"
+    scene.view_settings.view_transform = "Standard"
+    scene.frame_start, scene.frame_end = 1, LAST_FRAME
+
+    editor = scene.sequence_editor_create()
+    for setting in editor.bl_rna.properties.keys():  # noqa: SIM118
+        if setting.startswith("use_cache_"):
+            setattr(editor, setting, False)
+    strip = compat["strips_of"](editor).new_image("Take", str(first), channel=1, frame_start=1)
+    strip.frame_final_duration = LAST_FRAME
+    strip.blend_type = "REPLACE"
+    return strip
+
+
+def main() -> None:
+    if hasattr(signal, "SIGPIPE"):
+        signal.signal(signal.SIGPIPE, signal.SIG_IGN)
+    job = json.loads(os.environ["CAMERA_REMOTE_JOB"])
+    spool = Path(job["spool"])
+    scene = bpy.context.scene
+    waiting = pictures(spool)
+    strip = prepare(scene, job, next(waiting))
+
+    def show_next(*_arguments: Any) -> None:
+        if picture := next(waiting, None):
+            strip.elements[0].filename = picture.name
+        else:
+            scene.frame_current = LAST_FRAME  # Blender takes the animation as done, and closes the file.
+
+    bpy.app.handlers.render_write.append(show_next)
+    bpy.ops.render.render(animation=True)
+    shutil.rmtree(spool, ignore_errors=True)
+    if next(waiting, None):
+        raise RuntimeError("The encoder stopped before the take did")
+
+
+if __name__ == "__main__":
+    main()

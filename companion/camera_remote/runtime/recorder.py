@@ -1,0 +1,182 @@
+from __future__ import annotations
+
+import os
+import uuid
+from datetime import datetime, timezone
+from pathlib import Path
+from typing import Any
+
+import bpy
+
+from ..core import clocks, limits
+from ..core.clocks import Moment, PhoneClock
+from ..core.errors import FaultGuard, Refusal
+from ..core.names import take_name
+from ..core.pacing import picture_size
+from ..core.pose import Pose
+from ..core.settings import Settings
+from ..core.takes import Recording, Take
+from ..preview.video import Video, is_nearly_full, reserve
+from ..preview.viewport import best_area
+from ..scene import context, keying
+from .feeds import Feeds
+from .library import Library
+from .live_take import LiveTake
+from .stage import Stage
+
+LATE_SAMPLES_S = 2.0
+HUNG_ENCODER_S = 300.0
+
+
+def _timestamp() -> str:
+    return datetime.now(timezone.utc).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+class Recorder:
+    """REC and STOP, and all that follows STOP until a take's keys and files are done."""
+
+    def __init__(self, stage: Stage, library: Library, feeds: Feeds, settings: Settings) -> None:
+        self.running: LiveTake | None = None
+        self.finishing: list[LiveTake] = []
+        self.current: Take | None = None  # What Reset returns to.
+        self.start_poses: dict[str, Pose] = {}
+        self._stage = stage
+        self._library = library
+        self._feeds = feeds
+        self._settings = settings
+        self._guard = FaultGuard()
+
+    def folder(self) -> Path:
+        return self._settings.video_folder(bpy.data.filepath)
+
+    def refuse_during_take(self) -> None:
+        if self.running:
+            raise Refusal("busy", "A take is running", "recording")
+
+    def mark_ready(self) -> None:
+        """Until the first REC, Reset returns to the moment of connecting."""
+        if self.current is None or self.current.phase == "ready":
+            self._make_current(Take("ready", 0, "", context.scene().frame_current, _timestamp(), phase="ready"))
+
+    def check_ready(self) -> None:
+        self.refuse_during_take()
+        self._stage.scan()
+        self._stage.camera()
+        if not self._stage.record_ids:
+            raise Refusal("noTarget", "No camera is set to record", "noRecordTarget")
+        best_area()
+
+    def start(self, take_id: str | None, rec: Moment) -> Take:
+        stage, book = self._stage, self._library.book
+        stage.write()
+        take = Take(take_id or uuid.uuid4().hex, book.next_index(), "", context.scene().frame_current, _timestamp())
+        take.fps, take.source_name = context.fps(), stage.camera().name
+        take.source_settings = keying.settings_of(stage.camera())
+        take.name = self._name(take, take.source_name)
+
+        # The target first, so that its video gets the take's own name.
+        ids = sorted(stage.record_ids, key=lambda camera_id: (camera_id != stage.target_id, camera_id))
+        size = picture_size(context.aspect(), self._settings.preview_size)
+        recordings = [self._reserve(take, camera_id) for camera_id in ids]
+        videos = [Video(recording, self._feeds.of_camera(recording.camera_id), size) for recording in recordings]
+
+        self.running = LiveTake(take, videos, stage, rec, book.folder)
+        stage.listeners.append(self.running.hear)
+        self._make_current(take)
+        book.save(*recordings)
+        self._draw(self.running)
+        return take
+
+    def note_play(self, at: float) -> None:
+        """Lines the keys up with the take's first stretch of playback."""
+        if self.running and (take := self.running.take).play_offset is None:
+            take.play_offset = context.scene().frame_current - self.running.seconds_at(Moment.ours(at)) * take.fps
+            self._library.book.save(take)
+
+    def stop(self, moment: Moment | None = None, *, reason: str | None = None, saver: str | None = None) -> None:
+        live, self.running = self.running, None
+        if live is None:
+            return
+        live.end(moment or Moment.ours(clocks.now()), reason)
+        self.finishing.append(live)
+        recordings = self._library.book.recordings_of(live.take)
+        for recording in recordings:
+            if recording.mac_state != "failed":
+                recording.saver = saver
+                if saver is None:
+                    recording.fail_on_phone("noPhone")
+        with self._guard("reading the take's camera"):
+            if self._stage.target_id in live.camera_ids and (camera := self._stage.cameras.find(self._stage.target_id)):
+                live.take.source_settings["use_dof"] = camera.data.dof.use_dof or self._stage.target.blurs
+        self._library.book.save(live.take, *recordings)
+
+    def advance(self, now: float, focus_clock: PhoneClock | None) -> None:
+        if live := self.running:
+            self._draw(live)
+            self._settle_videos(live, wait=False)
+            if live.is_flush_due(now):
+                live.flush()
+                if live.elapsed > limits.TAKE_SECONDS:
+                    self.stop(reason="tooLong")
+                elif any(is_nearly_full(Path(video.recording.path).parent) for video in live.videos):
+                    self.stop(reason="diskFull")
+
+        for live in list(self.finishing):
+            waited = now - live.stopped_at
+            heard_until = Moment(focus_clock.newest_t, focus_clock).since(live.rec) if focus_clock else None
+            if heard_until is None or heard_until > live.take.motion_seconds or waited > LATE_SAMPLES_S:
+                self._key(live, context.scene())
+            self._settle_videos(live, wait=waited > HUNG_ENCODER_S)
+            if live.take.phase == "ended" and not live.videos:
+                self.finishing.remove(live)
+
+    def finish_now(self, reason: str, scene: Any) -> None:
+        """Ends and saves everything before returning. Without a scene to key into, the journal has the motion."""
+        self.stop(reason=reason)
+        while self.finishing:
+            live = self.finishing.pop()
+            self._settle_videos(live, wait=True)
+            self._key(live, scene)
+
+    def _make_current(self, take: Take) -> None:
+        stage, depsgraph = self._stage, context.depsgraph()
+        self.current = take
+        self.start_poses = {camera_id: stage.shot_of(camera_id, depsgraph).pose for camera_id in stage.cameras.ids()}
+        self._library.book.save(take)
+
+    def _name(self, take: Take, camera_name: str) -> str:
+        def is_taken(name: str) -> bool:
+            return name in bpy.data.objects or os.path.lexists(self.folder() / f"{name}.mp4")
+
+        return take_name(Path(bpy.data.filepath).stem, camera_name, take.index, is_taken)
+
+    def _reserve(self, take: Take, camera_id: str) -> Recording:
+        camera_name = self._stage.cameras.get(camera_id).name
+        path = self.folder() / f"{self._name(take, camera_name)}.mp4"
+        reserve(path)
+        return Recording(uuid.uuid4().hex, take.id, camera_id, camera_name, str(path))
+
+    def _draw(self, live: LiveTake) -> None:
+        for video in live.videos:
+            with self._guard("drawing a video frame"):
+                video.advance(live.frames_due())
+
+    def _settle_videos(self, live: LiveTake, *, wait: bool) -> None:
+        for video in [video for video in live.videos if wait or video.has_exited]:
+            live.videos.remove(video)
+            video.close()
+            self._library.book.save(video.recording)
+
+    def _key(self, live: LiveTake, scene: Any) -> None:
+        if live.take.phase != "keying":
+            return
+        live.take.phase = "ended"
+        self._stage.listeners.remove(live.hear)
+        live.flush()
+        if scene is not None:
+            with self._guard("keying a take"):
+                self._library.key(live.take, live.log.motion, scene)
+                if scene == context.scene():
+                    self._stage.scan()
+                    self._stage.push_undo("Record Take")
+        self._library.book.save(live.take)

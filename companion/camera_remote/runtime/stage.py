@@ -1,0 +1,255 @@
+from __future__ import annotations
+
+from collections import deque
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from typing import Any
+
+from ..core import clocks, limits
+from ..core.clocks import Moment
+from ..core.errors import Refusal
+from ..core.motion import NOT_FOLLOWING
+from ..core.pose import Pose, depth_of
+from ..scene import context, overrides
+from ..scene.cameras import Cameras
+from ..scene.driver import Driver
+from ..scene.rays import Subject
+from ..scene.shot import Shot, read_shot
+
+Sample = tuple[str, Moment, int, tuple[float, ...]]  # Track, moment, stretch, values.
+RECENT_SAMPLES = 256
+
+
+class Stage:
+    """The scene as the phones hold it: the control target, what happens to it, and the epoch.
+
+    Every change to the target passes through here and goes out as a sample, whether a phone, the robot, animation or
+    the desk made it.
+    """
+
+    def __init__(self) -> None:
+        self.cameras = Cameras()
+        self.driver: Driver | None = None
+        self.record_ids: set[str] = set()
+        self.subject: Subject | None = None
+        self.is_following = False
+        self.epoch = 0
+        self.stretch = 0
+        self.scene_version = 0
+        self.shot_version = 0
+        self.changed_at = 0.0
+        self.posed_at: Moment | None = None
+        self.frame = 0
+        self.was_edited = False  # At the desk, since the cameras were last scanned.
+        self.needs_redraw = False
+        self.recent: deque[Sample] = deque(maxlen=RECENT_SAMPLES)
+        self.listeners: list[Callable[[Sample], None]] = []
+        self._subject_point: tuple[float, ...] | None = None
+        self._is_unseen = False
+        self._is_writing = False
+
+    @property
+    def target_id(self) -> str | None:
+        return self.driver.camera_id if self.driver else None
+
+    @property
+    def target(self) -> Driver:
+        if self.driver is None:
+            raise Refusal("noTarget", "The scene has no camera", "noCamera")
+        return self.driver
+
+    def camera(self) -> Any:
+        return self.cameras.get(self.target.camera_id)
+
+    def shot_of(self, camera_id: str, depsgraph: Any) -> Shot:
+        return self.target.shot if camera_id == self.target_id else read_shot(self.cameras.get(camera_id), depsgraph)
+
+    def open_scene(self) -> None:
+        self.cameras, self.driver, self.subject, self.is_following = Cameras(), None, None, False
+        self.frame = context.scene().frame_current
+        self.scene_version += 1
+        self.scan()
+        self.raise_epoch()
+
+    def scan(self) -> None:
+        self.was_edited = False
+        self.cameras.scan()
+        ids = self.cameras.ids()
+        self.record_ids.intersection_update(ids)
+        if self.target_id not in ids and (ids or self.driver):
+            self.set_target(self.cameras.default_id())
+            if self.target_id and not self.record_ids:
+                self.record_ids.add(self.target_id)
+
+    def set_target(self, camera_id: str | None) -> None:
+        self.hand_back(pose=True, optics=True)
+        self.driver = Driver(camera_id, self.cameras.get(camera_id)) if camera_id else None
+        self.is_following = False
+        self.raise_epoch()
+
+    def raise_epoch(self) -> None:
+        self.epoch += 1
+        self.cut()
+        self.posed_at = None
+        self._touch()
+
+    def cut(self) -> None:
+        """What comes next does not blend with what came before."""
+        self.stretch += 1
+        self.recent.clear()
+
+    def move(self, samples: list[tuple[Pose, Moment]]) -> None:
+        for pose, moment in samples:
+            self._emit("pose", moment, pose.row())
+        pose, self.posed_at = samples[-1]
+        self.target.move(pose)
+        self._refocus()
+        self._touch()
+
+    def adjust(self, channel: str, value: float, moment: Moment) -> None:
+        self.target.adjust(channel, value)
+        self._emit(channel, moment, (value,))
+        self._touch(shows=channel == "lensMm")
+
+    def subject_distance(self) -> float | None:
+        if not (self.driver and self.subject and self._subject_point):
+            return None
+        return float(depth_of(self._subject_point, self.driver.shot.pose.row()))
+
+    def set_subject(self, subject: Subject | None, moment: Moment, *, follow: bool) -> None:
+        if self.is_following and self.driver:
+            self._emit("focusDistanceM", moment, (self.driver.shot.optics["focusDistanceM"],))
+        self.subject = subject
+        self._subject_point = subject.locate() if subject else None
+        if self._subject_point is None:
+            self.subject = None
+        self.is_following = follow and self.subject is not None
+        self._send(self._subject_sample(moment))
+        self._refocus()
+
+    def seeds(self, moment: Moment) -> list[Sample]:
+        """Every track's value now."""
+        shot = self.target.shot
+        optics: list[Sample] = [(channel, moment, 0, (value,)) for channel, value in shot.optics.items()]
+        return [("pose", moment, self.stretch, shot.pose.row()), *optics, self._subject_sample(moment)]
+
+    def scene_changed(self, *, edited: bool) -> None:
+        """For Blender's handlers, so it only takes note."""
+        if not self._is_writing:
+            self._is_unseen = True
+            self.was_edited |= edited
+
+    def catch_up(self, moment: Moment | None = None, *, is_ours: bool = False) -> None:
+        """Takes on what the desk or animation changed. A move at the desk raises the epoch; animation never does."""
+        if not self._is_unseen:
+            return
+        self._is_unseen = False
+        self.scene_version += 1
+        moment = moment or Moment.ours(clocks.now())
+        before, self.frame = self.frame, context.scene().frame_current
+        if camera := self.cameras.find(self.target_id):
+            changed = self.target.observe(camera)
+            is_animation = is_ours or (self.frame != before and overrides.is_rigged(camera))
+            if "pose" in changed and not is_animation:
+                self.raise_epoch()
+            self._emit_channels(changed, moment)
+        if self.subject:
+            self._follow_subject(self.subject, moment)
+        self._touch(shows=False)
+
+    def show_frame(self, frame: int, moment: Moment | None = None) -> None:
+        if frame != context.scene().frame_current:
+            self.write()
+            context.scene().frame_set(frame)
+            self.needs_redraw = self._is_unseen = True
+            self.catch_up(moment, is_ours=True)
+
+    def write(self) -> None:
+        """Brings the camera object up to the shot."""
+        if not (self.driver and self.driver.is_ahead):
+            return
+        context.depsgraph()  # An edit that waits there must not pass for ours.
+        self.catch_up()
+        if camera := self.cameras.find(self.target_id):
+            with self._writing():
+                self._emit_channels(self.driver.write(camera), Moment.ours(clocks.now()))
+
+    def lift(self) -> None:
+        """Leaves the rig as the user made it until the next write, for a save or an undo step."""
+        self.write()
+        with self._writing():
+            if overrides.restore_all() and self.driver:
+                self.driver.write_again()
+                context.depsgraph()
+
+    def hand_back(self, *, pose: bool, optics: bool) -> None:
+        if self.driver:
+            self.write()
+            self.driver.forget(pose=pose, optics=optics)
+            self.lift()
+            self.write()
+            self._is_unseen = True
+            self.catch_up(is_ours=True)
+
+    def push_undo(self, message: str) -> None:
+        self.lift()
+        context.push_undo(message)
+        self.write()
+
+    def after_undo(self, *, keep_shot: bool) -> None:
+        with self._writing():
+            overrides.restore_all()
+        self.cameras.scan()
+        if self.driver and keep_shot:
+            self.driver.write_again()
+            if camera := self.cameras.find(self.target_id):
+                with self._writing():
+                    self.driver.write(camera)
+        elif camera := self.cameras.find(self.target_id):
+            self.driver = Driver(self.target.camera_id, camera)
+        self.scene_changed(edited=True)
+        self.raise_epoch()
+
+    @contextmanager
+    def _writing(self) -> Iterator[None]:
+        self._is_writing = self.needs_redraw = True
+        try:
+            yield
+        finally:
+            self._is_writing = False
+
+    def _follow_subject(self, subject: Subject, moment: Moment) -> None:
+        self._subject_point = subject.locate()
+        if self._subject_point is None:
+            self.set_subject(None, moment, follow=False)
+        elif self.is_following:
+            self._send(self._subject_sample(moment))
+            self._refocus()
+
+    def _subject_sample(self, moment: Moment) -> Sample:
+        if self.is_following and self._subject_point:
+            return "subject", moment, id(self.subject) % 2**32, self._subject_point
+        return "subject", moment, NOT_FOLLOWING, (0.0, 0.0, 0.0)
+
+    def _refocus(self) -> None:
+        # No sample: the keys work focus out from the subject's track, which is exact at every frame.
+        if self.is_following and (distance := self.subject_distance()) is not None:
+            low, high = limits.RANGES["focusDistanceM"]
+            self.target.adjust("focusDistanceM", context.tidy(min(max(distance, low), high)))
+
+    def _emit_channels(self, channels: list[str], moment: Moment) -> None:
+        shot = self.target.shot
+        for channel in channels:
+            self._emit(channel, moment, shot.pose.row() if channel == "pose" else (shot.optics[channel],))
+
+    def _emit(self, track: str, moment: Moment, values: tuple[float, ...]) -> None:
+        self._send((track, moment, self.stretch if track == "pose" else 0, values))
+
+    def _send(self, sample: Sample) -> None:
+        self.recent.append(sample)
+        for listener in self.listeners:
+            listener(sample)
+
+    def _touch(self, *, shows: bool = True) -> None:
+        self.shot_version += shows
+        self.changed_at = clocks.now()

@@ -1,0 +1,26 @@
+"""Where Blender's versions differ. The worker scripts load this too, so it imports nothing from the add-on."""
+
+from __future__ import annotations
+
+from typing import Any
+
+import bpy
+
+NAME_BYTES = 255 if bpy.app.version >= (5, 0) else 63
+
+
+def new_fcurve(owner: Any, data_path: str, index: int) -> Any:
+    action = owner.animation_data.action
+    if bpy.app.version >= (4, 4):
+        return action.fcurve_ensure_for_datablock(owner, data_path, index=index)
+    return action.fcurves.new(data_path, index=index)
+
+
+def strips_of(editor: Any) -> Any:
+    return editor.strips if bpy.app.version >= (4, 4) else editor.sequences
+
+
+def output_video(image_settings: Any) -> None:
+    if bpy.app.version >= (5, 0):
+        image_settings.media_type = "VIDEO"
+    image_settings.file_format = "FFMPEG"

@@ -1,0 +1,71 @@
+from __future__ import annotations
+
+from typing import Any
+
+from ..core.pose import Pose
+from . import context, overrides
+from .shot import Shot, read_shot, write_optics, write_pose
+
+
+class Driver:
+    """The control target. `shot` is the truth and pictures are drawn from it; the camera object follows at `write`."""
+
+    def __init__(self, camera_id: str, camera: Any) -> None:
+        self.camera_id = camera_id
+        self.shot = self._seen = read_shot(camera, context.depsgraph())
+        self._driven: set[str] = set()
+        self._unwritten: set[str] = set()
+
+    @property
+    def is_ahead(self) -> bool:
+        return bool(self._unwritten)
+
+    @property
+    def blurs(self) -> bool:
+        """Setting aperture or focus turns depth of field on."""
+        return bool(self._driven & {"fStop", "focusDistanceM"})
+
+    def move(self, pose: Pose) -> None:
+        self.shot = self.shot._replace(pose=pose)
+        self._mark("pose")
+
+    def adjust(self, channel: str, value: float) -> None:
+        self.shot = self.shot._replace(optics={**self.shot.optics, channel: value})
+        self._mark(channel)
+
+    def write_again(self) -> None:
+        """For when the camera has lost what it was given: to a save's clean-up, or to an undo."""
+        self._unwritten |= self._driven
+
+    def forget(self, *, pose: bool, optics: bool) -> None:
+        self._driven = {name for name in self._driven if not (pose if name == "pose" else optics)}
+
+    def write(self, camera: Any) -> list[str]:
+        """Returns the optics that changed as a result, such as the distance to a focus object."""
+        written, self._unwritten = self._unwritten, set()
+        if "pose" in written:
+            write_pose(camera, self.shot.pose)
+        if written - {"pose"}:
+            write_optics(camera, self.shot.optics, blur=self.blurs)
+        return self._adopt(read_shot(camera, context.depsgraph()), written)
+
+    def observe(self, camera: Any) -> list[str]:
+        """Takes on what the desk or animation did to the camera, and returns the channels that changed."""
+        if "pose" in self._driven and overrides.is_rigged(camera) and not overrides.helper_of(camera):
+            self._unwritten.add("pose")  # The camera was rigged, or its override removed, under the phone's hands.
+            return self._adopt(read_shot(camera, context.depsgraph()), {"pose"})
+        return self._adopt(read_shot(camera, context.depsgraph()), set())
+
+    def _mark(self, channel: str) -> None:
+        self._driven.add(channel)
+        self._unwritten.add(channel)
+
+    def _adopt(self, seen: Shot, ours: set[str]) -> list[str]:
+        before, self._seen = self._seen, seen
+        optics = {name: value for name, value in seen.optics.items() if value != before.optics[name]}
+        optics = {name: value for name, value in optics.items() if name not in ours}
+        has_moved = "pose" not in ours and not seen.pose.is_close(before.pose)
+        self.shot = Shot(seen.pose if has_moved else self.shot.pose, {**self.shot.optics, **optics})
+        changed = [*optics, *["pose"] * has_moved]
+        self._unwritten.difference_update(changed)
+        return changed

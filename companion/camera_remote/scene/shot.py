@@ -1,0 +1,80 @@
+"""A camera's pose and optics as plain numbers, and the view that they give."""
+
+from __future__ import annotations
+
+from typing import Any, NamedTuple
+
+from ..core.pose import Pose, depth_of
+from . import context, overrides
+
+PROJECTIONS = {"PERSP": "perspective", "ORTHO": "orthographic"}
+
+
+class Shot(NamedTuple):
+    pose: Pose
+    optics: dict[str, float]
+
+
+class View(NamedTuple):
+    pose: Pose
+    projection: Any
+    clip_start: float
+
+
+def read_shot(camera: Any, depsgraph: Any) -> Shot:
+    evaluated = camera.evaluated_get(depsgraph)
+    # A hidden camera is not evaluated, so its own numbers are used wherever they tell the whole story.
+    plain = overrides.helper_of(camera) if overrides.is_rigged(camera) else camera
+    pose = context.pose_of(plain.matrix_basis if plain else evaluated.matrix_world)
+
+    dof = evaluated.data.dof
+    focus = dof.focus_distance * context.metres_per_unit()
+    if dof.focus_object:
+        matrix = dof.focus_object.matrix_world
+        if bone := dof.focus_object.pose and dof.focus_object.pose.bones.get(dof.focus_subtarget):
+            matrix = matrix @ bone.matrix
+        focus = abs(depth_of(context.pose_of(matrix).position, pose.row()))
+    optics = {"lensMm": evaluated.data.lens, "fStop": dof.aperture_fstop, "focusDistanceM": focus}
+    return Shot(pose, {name: context.tidy(value) for name, value in optics.items()})
+
+
+def write_pose(camera: Any, pose: Pose) -> None:
+    item = overrides.movable(camera)
+    matrix = context.matrix_of(pose)
+    item.location = matrix.translation
+    if item.rotation_mode == "QUATERNION":
+        item.rotation_quaternion = matrix.to_quaternion()
+    else:
+        item.rotation_euler = matrix.to_euler(item.rotation_mode, item.rotation_euler)
+
+
+def write_optics(camera: Any, optics: dict[str, float], *, blur: bool) -> None:
+    data = overrides.adjustable(camera)
+    data.lens = optics["lensMm"]
+    data.dof.aperture_fstop = optics["fStop"]
+    data.dof.focus_distance = optics["focusDistanceM"] / context.metres_per_unit()
+    if blur:
+        data.dof.use_dof = True
+
+
+def view_of(camera: Any, shot: Shot, depsgraph: Any) -> View:
+    """The view of `shot`, which may be ahead of what has been written to the camera."""
+    render = context.scene().render
+    data = camera.evaluated_get(depsgraph).data
+    projection = camera.calc_matrix_camera(
+        depsgraph,
+        x=render.resolution_x,
+        y=render.resolution_y,
+        scale_x=render.pixel_aspect_x,
+        scale_y=render.pixel_aspect_y,
+    )
+    if data.type != "ORTHO":
+        projection[0][0] *= shot.optics["lensMm"] / data.lens
+        projection[1][1] *= shot.optics["lensMm"] / data.lens
+    return View(shot.pose, projection, data.clip_start)
+
+
+def describe_body(camera: Any) -> dict[str, Any]:
+    data = camera.data
+    width = data.sensor_height * context.aspect() if data.sensor_fit == "VERTICAL" else data.sensor_width
+    return {"sensorWidthMm": context.tidy(width), "projection": PROJECTIONS.get(data.type, "panoramic")}
