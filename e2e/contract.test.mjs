@@ -215,19 +215,20 @@ for (const [name, start] of Object.entries(SERVERS)) {
             assert.deepEqual([phone.state.scene.frame, phone.state.control.paused], [take.startFrame, true]);
         });
 
-        test('one phone at a time saves a recording', async () => {
+        test('a phone that gives up its role leaves the saving to the next operator', async () => {
             const first = await join({role: 'director'});
             const {id, takeId} = await shoot(first, {autoSave: true});
 
             await first.call('role.claim', {role: null});
+            await refused(first.call('recording.report', {id, phoneState: 'saved'}), {reason: 'wrongRole'});
 
-            const second = await join({role: 'director'});
+            const second = await join({role: 'camera'});
 
-            await refused(second.call('recording.report', {id, phoneState: 'transferring'}), {reason: 'busy', detail: 'otherPhone'});
-            await second.call('role.claim', {role: null});
-            await first.call('role.claim', {role: 'director'});
-            await first.call('recording.report', {id, phoneState: 'saved'});
-            await untilDone(first, takeId);
+            assert.equal(second.recordingsOf(takeId)[0].errorText, 'phoneLeft');
+            await second.call('recording.report', {id, phoneState: 'transferring'});
+            assert.equal(second.take(takeId).state, 'saving');
+            await second.call('recording.report', {id, phoneState: 'saved'});
+            await untilDone(second, takeId);
         });
 
         test('a finished file is served whole, to the code alone', async () => {

@@ -88,7 +88,6 @@ export const createDesk = ({cameraNames, recordingBytes}) => {
         recordings: [],
     };
     const roleByPhone = new Map();
-    const saverByRecording = new Map();
 
     const target = () => state.cameras.find(({isControlTarget}) => isControlTarget);
     const hasTake = (takeState) => state.takes.some((take) => take.state === takeState);
@@ -101,20 +100,30 @@ export const createDesk = ({cameraNames, recordingBytes}) => {
         return ROLES.filter((role) => !taken.some((other) => other === role || [role, other].includes('director')));
     };
 
-    const claim = ({role}, phone) => {
-        refuseIf(role !== null && !ROLES.includes(role), 'invalid');
-        refuseIf(role !== null && !availableTo(phone).includes(role), 'roleTaken');
-        roleByPhone.set(phone, role);
-
-        if (OPERATOR.includes(role)) {
-            raiseEpoch();
-        }
-    };
-
     const settle = (take) => {
         const isOpen = ({macState, phoneState}) => macState === 'writing' || UNSETTLED.includes(phoneState);
 
         take.state = recordingsOf(take).some(isOpen) ? 'saving' : 'done';
+    };
+
+    const failOnPhone = (take, errorText) => {
+        recordingsOf(take)
+            .filter(({phoneState}) => UNSETTLED.includes(phoneState))
+            .forEach((recording) => Object.assign(recording, {phoneState: 'failed', errorText}));
+        settle(take);
+    };
+
+    const claim = ({role}, phone) => {
+        refuseIf(role !== null && !ROLES.includes(role), 'invalid');
+        refuseIf(role !== null && !availableTo(phone).includes(role), 'roleTaken');
+
+        if (OPERATOR.includes(role)) {
+            raiseEpoch();
+        } else if (OPERATOR.includes(roleByPhone.get(phone))) {
+            state.takes.filter((take) => take.state === 'saving').forEach((take) => failOnPhone(take, 'phoneLeft'));
+        }
+
+        roleByPhone.set(phone, role);
     };
 
     const start = ({id = randomUUID(), play}) => {
@@ -132,28 +141,27 @@ export const createDesk = ({cameraNames, recordingBytes}) => {
         return {take: find(state.takes, id)};
     };
 
-    const stop = ({takeId = state.takes.at(-1).id, autoSave}, phone) => {
+    const stop = ({takeId = state.takes.at(-1).id, autoSave}) => {
         const take = find(state.takes, takeId);
 
         if (take.state === 'recording') {
             Object.assign(take, {state: 'saving', durationS: (Date.now() - Date.parse(take.startedAt)) / 1000});
-            recordingsOf(take).forEach((recording) =>
-                autoSave ? saverByRecording.set(recording.id, phone) : Object.assign(recording, {phoneState: 'failed', errorText: 'noPhone'}),
-            );
+
+            if (!autoSave) {
+                failOnPhone(take, 'noPhone');
+            }
         }
 
         return {take};
     };
 
-    const report = ({id, phoneState, errorText = null}, phone) => {
+    const report = ({id, phoneState, errorText = null}) => {
         const recording = find(state.recordings, id);
-        const saver = saverByRecording.get(id) ?? phone;
+        const take = find(state.takes, recording.takeId);
 
-        refuseIf(find(state.takes, recording.takeId).state === 'recording', 'busy', 'recording');
-        refuseIf(saver !== phone && UNSETTLED.includes(recording.phoneState), 'busy', 'otherPhone');
-        saverByRecording.set(id, phone);
+        refuseIf(take.state === 'recording', 'busy', 'recording');
         Object.assign(recording, {phoneState, errorText, phoneProgress: phoneState === 'saved' ? 1 : 0});
-        settle(find(state.takes, recording.takeId));
+        settle(take);
     };
 
     const setOptics = (field) => (params) => {
@@ -233,6 +241,7 @@ export const createDesk = ({cameraNames, recordingBytes}) => {
                     recordingsOf(take)
                         .filter(({macState}) => macState === 'writing')
                         .forEach((recording) => Object.assign(recording, {macState: 'saved', sizeBytes: recordingBytes, durationS: take.durationS}));
+                    take.keyedCamera = `stand-in_${take.name}`;
                     settle(take);
                 });
         },

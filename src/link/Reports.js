@@ -93,6 +93,13 @@ export const createReports = (link, recordings) => {
                 store();
             }
 
+            // Only an operator may report, so a result waits until this phone is one again.
+            if (!link.isOperator() && !isOpen(report)) {
+                due.add(report.id);
+
+                return null;
+            }
+
             return deliver(report);
         },
     };
