@@ -39,7 +39,8 @@ export const MONITOR = {
     ground: '#000a0d',
     plate: 'rgba(0, 23, 29, 0.85)',
     veil: 'rgba(0, 23, 29, 0.55)',
-    guide: 'rgba(253, 246, 227, 0.6)',
+    guide: 'rgba(253, 246, 227, 0.8)',
+    guideEdge: 'rgba(0, 23, 29, 0.25)',
     sharp: 'rgba(95, 207, 196, 0.4)',
     record: '#dc322f',
 };

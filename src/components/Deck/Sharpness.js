@@ -28,5 +28,5 @@ export const Sharpness = ({values}) => {
 };
 
 const styles = StyleSheet.create({
-    sharpness: {alignSelf: 'center', maxWidth: '100%', paddingHorizontal: SPACE.small, paddingVertical: 2},
+    sharpness: {alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: SPACE.small, paddingVertical: 2},
 });

@@ -5,8 +5,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {useSelector} from 'react-redux';
 import {useIsPortrait} from '../../hooks/useIsPortrait';
+import {PaletteContext} from '../../hooks/useTheme';
 import {selectNotice} from '../../reducers/selectors';
-import {sized, SPACE, TOUCH} from '../../Theme';
+import {PALETTES, sized, SPACE, TOUCH} from '../../Theme';
 import {Callout} from '../Callout/Callout';
 import {IconButton} from '../IconButton/IconButton';
 
@@ -43,5 +44,10 @@ export const Toasts = () => {
         }
     }, [notice]);
 
-    return <Toast config={KINDS} position="bottom" bottomOffset={insets.bottom + CLEARANCE} visibilityTime={2000} />;
+    // Always dark, since a toast may lie over the monitor.
+    return (
+        <PaletteContext value={PALETTES.dark}>
+            <Toast config={KINDS} position="bottom" bottomOffset={insets.bottom + CLEARANCE} visibilityTime={2000} />
+        </PaletteContext>
+    );
 };

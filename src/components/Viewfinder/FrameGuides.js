@@ -33,6 +33,7 @@ export const FrameGuides = ({frame}) => {
     return (
         <Svg width={frame.width} height={frame.height} style={StyleSheet.absoluteFill}>
             {draw(MASKS, {fill: MONITOR.plate, fillRule: 'evenodd'})}
+            {draw(LINES, {fill: 'none', stroke: MONITOR.guideEdge, strokeWidth: 3})}
             {draw(LINES, {fill: 'none', stroke: MONITOR.guide, strokeWidth: 1})}
         </Svg>
     );

@@ -47,10 +47,12 @@ export const Horizon = () => {
     return isShown && <Bars />;
 };
 
+const EDGED = {height: 4, borderWidth: 1, borderColor: MONITOR.veil};
+
 const styles = StyleSheet.create({
     pair: {position: 'absolute', flexDirection: 'row', justifyContent: 'space-between'},
     marks: {width: 164},
     bars: {width: 140},
-    mark: {width: 8, height: 2, backgroundColor: guide},
-    bar: {width: 36, height: 2},
+    mark: {...EDGED, width: 8, backgroundColor: guide},
+    bar: {...EDGED, width: 36},
 });
