@@ -16,7 +16,7 @@ VERSION = "{}.{}.{}".format(*bl_info["version"])
 
 
 def register() -> None:
-    libraries.add_to_path()
+    libraries.prepare()
     # Imported late, so that core and net load without Blender, and the libraries from the add-on's own copies.
     from . import ui
 

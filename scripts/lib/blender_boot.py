@@ -32,7 +32,8 @@ def open_sidebar():
                 return
         return
 
-    # Older versions cannot be told a tab, but they keep the one that they fell back to when it was the only one.
+    # Older versions cannot be told a tab, but keep the one that came first when the sidebar opened.
+    # So the other tabs go to the back, and Item is hidden for a moment by having no active object.
     others = [
         panel
         for panel in bpy.types.Panel.__subclasses__()
@@ -45,12 +46,12 @@ def open_sidebar():
     active, objects.active = objects.active, None
     for panel in reversed(others):
         bpy.utils.unregister_class(panel)
+    for panel in others:
+        bpy.utils.register_class(panel)
     sidebar.tag_redraw()
     yield
     yield
     objects.active = active
-    for panel in others:
-        bpy.utils.register_class(panel)
 
 
 def boot():

@@ -3,7 +3,9 @@
 from __future__ import annotations
 
 import re
+from collections.abc import Mapping
 from functools import cache
+from types import MappingProxyType
 from typing import Any, NamedTuple
 
 from . import limits
@@ -21,8 +23,8 @@ MODES = ("dop", "joystick", "robot", "terrain")
 
 class Call(NamedTuple):
     roles: tuple[str, ...] | None  # None: any paired phone, with or without a role
-    required: dict[str, Check] = {}
-    optional: dict[str, Check] = {}
+    required: Mapping[str, Check] = MappingProxyType({})
+    optional: Mapping[str, Check] = MappingProxyType({})
 
 
 def _ranged(name: str) -> dict[str, Check]:

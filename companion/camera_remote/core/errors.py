@@ -7,7 +7,7 @@ from contextlib import contextmanager
 log = logging.getLogger("camera_remote")
 
 
-class Refusal(Exception):
+class Refusal(Exception):  # noqa: N818  (an answer, not a fault)
     """A "no" for the phone. `reason` and `detail` are stable words that the app translates."""
 
     def __init__(self, reason: str, message: str, detail: str | None = None) -> None:

@@ -20,7 +20,7 @@ class Child:
     It ends by itself when its input closes, so it finishes its file even when this Blender is killed.
     """
 
-    def __init__(self, script: str, folder: Path | None = None, **options: Any) -> None:
+    def __init__(self, script: str, **options: Any) -> None:
         self.spool = Path(tempfile.mkdtemp(prefix="camera-remote-"))
         command = [bpy.app.binary_path, "--background", "--factory-startup", "-noaudio", "--python-exit-code", "1"]
         try:
@@ -29,7 +29,6 @@ class Child:
                 stdin=subprocess.PIPE,
                 stdout=subprocess.DEVNULL,
                 bufsize=0,
-                cwd=folder,
                 env={**os.environ, "CAMERA_REMOTE_JOB": json.dumps({"spool": str(self.spool), **options})},
                 # Out of reach of a signal to Blender's process group, and of its console on Windows.
                 start_new_session=True,

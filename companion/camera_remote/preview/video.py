@@ -46,7 +46,7 @@ class Video:
         self._path = Path(recording.path)
         render = context.scene().render
         rate = {"fps": render.fps, "fps_base": render.fps_base}
-        self._child = Child("encode_video.py", self._path.parent, file_name=self._path.name, size=size, **rate)
+        self._child = Child("encode_video.py", path=recording.path, size=size, **rate)
         self._backlog = max(min(SPOOL_BYTES // (size[0] * size[1] * 4), SPOOL_PICTURES), 2)
         self._shown: Frame | None = None
         self._pictures = 0

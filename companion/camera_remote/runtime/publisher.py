@@ -25,7 +25,7 @@ class _Mirror:
 
 
 class Publisher:
-    """Tells phones what changed. At each tick it compares a few plain values, and reads the scene only if they differ."""
+    """Tells phones what changed. A tick compares a few plain values, and reads the scene only if they differ."""
 
     def __init__(self, studio: Studio, on_change: Callable[[], None]) -> None:
         self._studio = studio

@@ -33,7 +33,9 @@ class Cameras:
     def scan(self) -> None:
         """Looks at every object, so it runs after edits and never at each tick."""
         cameras = [item for item in context.scene().objects if item.type == "CAMERA"]
-        by_name = sorted(cameras, key=lambda camera: camera.name, reverse=True)  # An original wins over its copies.
+        by_name = sorted(
+            cameras, key=lambda camera: str(camera.name), reverse=True
+        )  # An original wins over its copies.
         self.keyed = {camera[TAKE_MARK]: camera.name for camera in by_name if TAKE_MARK in camera}
 
         present = [_identify(camera) for camera in cameras if TAKE_MARK not in camera]

@@ -7,6 +7,7 @@ from typing import Any
 import bpy
 
 NAME_BYTES = 255 if bpy.app.version >= (5, 0) else 63
+STRIP_LENGTH = "duration" if bpy.app.version >= (5, 2) else "frame_final_duration"
 
 
 def new_fcurve(owner: Any, data_path: str, index: int) -> Any:
@@ -18,6 +19,11 @@ def new_fcurve(owner: Any, data_path: str, index: int) -> Any:
 
 def strips_of(editor: Any) -> Any:
     return editor.strips if bpy.app.version >= (4, 4) else editor.sequences
+
+
+def literal_path(path: str) -> str:
+    """Newer versions read braces in an output path as placeholders."""
+    return path.replace("{", "{{").replace("}", "}}") if bpy.app.version >= (4, 5) else path
 
 
 def output_video(image_settings: Any) -> None:

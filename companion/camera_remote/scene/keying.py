@@ -91,7 +91,7 @@ def make_render_camera(camera: Any) -> None:
     scene.frame_end = last
     scene.frame_start = first
 
-    bound = sorted((marker for marker in scene.timeline_markers if marker.camera), key=lambda marker: marker.frame)
+    bound = sorted((marker for marker in scene.timeline_markers if marker.camera), key=lambda marker: int(marker.frame))
     # The last marker up to the first frame rules it; before any marker, the earliest does.
     ruling = [marker for marker in bound if marker.frame <= first][-1:] or bound[:1]
     for marker in bound:

@@ -38,8 +38,7 @@ def prepare(scene: Any, job: dict[str, Any], first: Path) -> Any:
     render.fps, render.fps_base = job["fps"], job["fps_base"]
     render.dither_intensity = 0
     render.use_file_extension = False
-    # Relative to the working folder: Blender reads # and braces in a path as placeholders.
-    render.filepath = f"./{job['file_name']}"
+    render.filepath = compat["literal_path"](job["path"])
     compat["output_video"](render.image_settings)
     render.ffmpeg.format, render.ffmpeg.codec, render.ffmpeg.audio_codec = "MPEG4", "H264", "NONE"
     render.ffmpeg.constant_rate_factor, render.ffmpeg.ffmpeg_preset = "HIGH", "REALTIME"
@@ -51,7 +50,7 @@ def prepare(scene: Any, job: dict[str, Any], first: Path) -> Any:
         if setting.startswith("use_cache_"):
             setattr(editor, setting, False)
     strip = compat["strips_of"](editor).new_image("Take", str(first), channel=1, frame_start=1)
-    strip.frame_final_duration = LAST_FRAME
+    setattr(strip, compat["STRIP_LENGTH"], LAST_FRAME)
     strip.blend_type = "REPLACE"
     return strip
 
