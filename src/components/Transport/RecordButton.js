@@ -1,3 +1,4 @@
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
@@ -8,6 +9,8 @@ import {Label} from '../Label/Label';
 import {MonitorButton} from '../MonitorButton/MonitorButton';
 
 const SIZE = sized(70);
+
+const DOUBLE_TAP_MS = 400;
 
 const PHASES = {
     ready: {label: 'transport.rec', command: pressRecord},
@@ -28,10 +31,18 @@ export const RecordButton = () => {
     const dispatch = useDispatch();
     const phase = useSelector(selectPhase);
     const isEnabled = useSelector(phase === 'ready' ? selectCanShoot : selectIsConnected);
+    const [settledPhase, setSettledPhase] = useState(phase);
     const {label, command} = PHASES[phase];
 
+    // The button changes its meaning within milliseconds, so the second half of a double tap would undo the first.
+    useEffect(() => {
+        const timer = setTimeout(() => setSettledPhase(phase), DOUBLE_TAP_MS);
+
+        return () => clearTimeout(timer);
+    }, [phase]);
+
     return (
-        <MonitorButton label={t(label)} disabled={!isEnabled} style={styles.ring} onPress={() => dispatch(command())}>
+        <MonitorButton label={t(label)} disabled={!isEnabled || phase !== settledPhase} style={styles.ring} onPress={() => dispatch(command())}>
             <View style={[layout.centred, styles.core, phase === 'ready' ? styles.disc : styles.square]}>
                 <Label type="readout" numberOfLines={1} style={styles.text}>
                     {t(label)}
