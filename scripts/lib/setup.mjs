@@ -17,10 +17,16 @@ const pythonModules = (names, debian) => ({isMet: () => hasModules(names), debia
 const NEEDS = {
     blender: {
         isMet: findBlender,
-        debian: process.env.BLENDER ? [] : ['blender', 'libgl1-mesa-dri'],
+        debian: process.env.BLENDER ? [] : ['blender', 'libgl1-mesa-dri', 'python3-numpy'],
         advice: process.env.BLENDER
             ? `Blender: BLENDER is set to ${process.env.BLENDER}, which is not a program`
             : 'Blender 3.4 or later, from https://www.blender.org/download/. If it is installed, set BLENDER to its executable',
+    },
+    // Other builds of Blender bring their own NumPy.
+    numpy: {
+        isMet: () => findBlender() !== '/usr/bin/blender' || run('/usr/bin/python3', ['-c', 'import numpy'], {stdio: 'ignore'}),
+        debian: ['python3-numpy'],
+        advice: "NumPy for your distribution's Blender, usually python3-numpy",
     },
     display: {
         isMet: () => process.platform !== 'linux' || findProgram('Xvfb'),
@@ -40,8 +46,8 @@ const NEEDS = {
         advice: 'FFmpeg, with ffprobe, on PATH. On a Mac: brew install ffmpeg',
     },
     libraries: pythonModules(['tornado', 'segno', 'ifaddr'], ['python3-tornado', 'python3-segno', 'python3-ifaddr']),
-    pytest: pythonModules(['pytest'], ['python3-pytest']),
-    mypy: pythonModules(['mypy'], ['python3-mypy']),
+    pytest: pythonModules(['pytest', 'numpy'], ['python3-pytest', 'python3-numpy']),
+    mypy: pythonModules(['mypy', 'numpy'], ['python3-mypy', 'python3-numpy']),
     ruff: {
         isMet: findRuff,
         debian: [],
@@ -120,7 +126,7 @@ export const packCompanion = (...args) => {
 
 /** All that running the companion from the checkout takes. Most Blenders have a Python of their own, so it gets its libraries as wheels. */
 export const setUpCompanion = (...more) => {
-    setUp('blender', 'display', 'libraries', ...more);
+    setUp('blender', 'numpy', 'display', 'libraries', ...more);
     packCompanion();
     process.env.BLENDER = findBlender();
 };
