@@ -39,7 +39,7 @@ const joinBench = () => {
     bench.phones += 1;
     bench.started ??= serveSimulator().then(async (server) => {
         try {
-            return {server, browser: await launchBrowser()};
+            return {server, browser: await launchBrowser({args: ['--disable-gpu']})};
         } catch (error) {
             await server.close();
             throw error;

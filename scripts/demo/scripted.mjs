@@ -6,7 +6,8 @@ import {handheldWalk} from '../../simulator/Motion.mjs';
 
 const WALKER_IN_FRAME = {x: 0.5, y: 0.55};
 
-const shootTake = async ({phone, companion, folder, samples = handheldWalk(), isOwnSet}) => {
+const shootTake = async ({phone, companion, folder, samples: trace, isOwnSet}) => {
+    const samples = trace ?? handheldWalk();
     const app = operate(phone);
     const screenshot = (name) => phone.page.screenshot({path: path.join(folder, 'screenshots', `${name}.png`)});
 
@@ -17,10 +18,12 @@ const shootTake = async ({phone, companion, folder, samples = handheldWalk(), is
     await phone.loadTrace(samples);
     await app.chooseRole('director');
     await app.start();
-    await app.setOptics({lensMm: 28, fStop: 2, focusDistanceM: 6});
+
+    // A recorded walk was not aimed at this scene, so it gets a wide lens.
+    await app.setOptics({lensMm: trace ? 14 : 28, fStop: 2, focusDistanceM: 6});
     await phone.waitFor(({picturesShown}) => picturesShown > 0);
 
-    if (isOwnSet) {
+    if (isOwnSet && !trace) {
         await phone.tap(phone.page.getByTestId('picture'), WALKER_IN_FRAME);
         await phone.page.getByRole('switch', {name: app.t('optics.followFocus')}).tap();
     }
@@ -28,11 +31,7 @@ const shootTake = async ({phone, companion, folder, samples = handheldWalk(), is
     await screenshot('3-ready');
     console.log(`Shooting a take of ${Math.round(samples.at(-1).t / 1000)} s…`);
 
-    await app.record(async () => {
-        await app.press('transport.playScene');
-        await Promise.all([phone.playTrace(), sleep(samples.at(-1).t / 2).then(() => screenshot('4-recording'))]);
-    });
-
+    await app.record(() => Promise.all([phone.playTrace(), sleep(samples.at(-1).t / 2).then(() => screenshot('4-recording'))]));
     await app.press('transport.stopScene');
     await phone.waitFor(({savedPhotos}) => savedPhotos.length > 0);
     await app.open('takes.title');
@@ -47,8 +46,9 @@ const shootTake = async ({phone, companion, folder, samples = handheldWalk(), is
 export const runDemo = async ({startBlender, blend, ...shoot}) => {
     console.log('Starting Blender and the simulator…');
 
-    const companion = await startBlender({headless: true, windowSize: [1280, 800]});
-    const phone = await openPhone({...DEVICES.medium, deviceScaleFactor: 2});
+    // Without a display Blender draws in software, where the smallest preview gives by far the most frames.
+    const companion = await startBlender({headless: true, windowSize: [1280, 800], previewSize: 640});
+    const phone = await openPhone({...DEVICES.medium, deviceScaleFactor: 2, settings: {playWithRec: true}});
 
     try {
         const videos = await shootTake({phone, companion, ...shoot});
