@@ -77,10 +77,10 @@ class Take:
     phase: str = "recording"  # Then "keying" and "ended"; "ready" stands for the time before the first REC.
     duration_s: float = 0.0  # On the companion's clock, as the videos are.
     motion_seconds: float = 0.0  # On the phone's clock, as the keys are.
-    play_offset: float | None = None  # The frame that REC falls on when the first playback lines up with the scene.
+    aligned_frame: float | None = None  # The frame that REC falls on when the first playback lines up with the scene.
     gaps: int = 0
     end_reason: str | None = None
 
     @property
     def frame_at_rec(self) -> float:
-        return self.start_frame if self.play_offset is None else self.play_offset
+        return self.start_frame if self.aligned_frame is None else self.aligned_frame

@@ -15,6 +15,7 @@ from .feed import Feed, Frame
 
 REMEMBERED_VIEWS = 128
 RESTART_AFTER_S = 2.0
+HUNG_AFTER_S = 30.0
 
 
 @dataclass
@@ -79,8 +80,9 @@ class Viewfinder:
                 watcher.send(struct.pack("<Id", sequence, t) + jpeg)
                 watcher.window.sent(sequence, clocks.now())
                 watcher.version = frame.version
-        if self._encoder.exit_code is not None and clocks.now() - self.ordered_at > RESTART_AFTER_S:
-            self.close()
+        patience = HUNG_AFTER_S if self._encoder.exit_code is None else RESTART_AFTER_S
+        if clocks.now() - self.ordered_at > patience and self._jobs:
+            self.close()  # The next picture starts a new encoder.
 
     def close(self) -> None:
         self._jobs.clear()

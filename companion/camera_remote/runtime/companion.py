@@ -183,9 +183,10 @@ class Companion:
 
     def _should_write(self) -> bool:
         """Writing to the camera redraws the desk's viewport, so while pictures are wanted it waits its turn."""
-        now = clocks.now()
-        has_rested = self.server.stepped_at - self.studio.stage.changed_at > REST_S
-        return not self._is_drawing or has_rested or self._desk.is_due(now)
+        stage = self.studio.stage
+        if not self._is_drawing or stage.cameras.has_children(stage.target_id):  # What rides on it is in the picture.
+            return True
+        return self.server.stepped_at - stage.changed_at > REST_S or self._desk.is_due(clocks.now())
 
     def _should_stay(self, started_at: float) -> bool:
         """Whether to go round again before Blender gets its thread back."""

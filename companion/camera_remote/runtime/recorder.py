@@ -2,6 +2,7 @@ from __future__ import annotations
 
 import os
 import uuid
+from contextlib import suppress
 from datetime import datetime, timezone
 from pathlib import Path
 from typing import Any
@@ -89,8 +90,8 @@ class Recorder:
 
     def note_play(self, at: float) -> None:
         """Lines the keys up with the take's first stretch of playback."""
-        if self.running and (take := self.running.take).play_offset is None:
-            take.play_offset = context.scene().frame_current - self.running.seconds_at(Moment.ours(at)) * take.fps
+        if self.running and (take := self.running.take).aligned_frame is None:
+            take.aligned_frame = context.scene().frame_current - self.running.seconds_at(Moment.ours(at)) * take.fps
             self._library.book.save(take)
 
     def stop(self, moment: Moment | None = None, *, reason: str | None = None, saver: str | None = None) -> None:
@@ -158,7 +159,8 @@ class Recorder:
 
     def _draw(self, live: LiveTake) -> None:
         for video in live.videos:
-            with self._guard("drawing a video frame"):
+            # Without its camera or a 3D view, a video repeats its last frame.
+            with self._guard("drawing a video frame"), suppress(Refusal):
                 video.advance(live.frames_due())
 
     def _settle_videos(self, live: LiveTake, *, wait: bool) -> None:

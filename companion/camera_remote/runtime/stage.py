@@ -45,6 +45,7 @@ class Stage:
         self.recent: deque[Sample] = deque(maxlen=RECENT_SAMPLES)
         self.listeners: list[Callable[[Sample], None]] = []
         self._subject_point: tuple[float, ...] | None = None
+        self._subject_stretch = 0
         self._is_unseen = False
         self._is_writing = False
 
@@ -120,6 +121,7 @@ class Stage:
         if self.is_following and self.driver:
             self._emit("focusDistanceM", moment, (self.driver.shot.optics["focusDistanceM"],))
         self.subject = subject
+        self._subject_stretch += 1
         self._subject_point = subject.locate() if subject else None
         if self._subject_point is None:
             self.subject = None
@@ -228,7 +230,7 @@ class Stage:
 
     def _subject_sample(self, moment: Moment) -> Sample:
         if self.is_following and self._subject_point:
-            return "subject", moment, id(self.subject) % 2**32, self._subject_point
+            return "subject", moment, self._subject_stretch, self._subject_point
         return "subject", moment, NOT_FOLLOWING, (0.0, 0.0, 0.0)
 
     def _refocus(self) -> None:

@@ -26,13 +26,19 @@ class Cameras:
     def __init__(self) -> None:
         self.keyed: dict[str, str] = {}  # Take id → the name of its keyed camera.
         self._known: dict[str, _Known] = {}
+        self._parents: set[int] = set()
 
     def ids(self) -> list[str]:
         return list(self._known)
 
+    def has_children(self, camera_id: str | None) -> bool:
+        return camera_id in self._known and self._known[camera_id].address in self._parents
+
     def scan(self) -> None:
         """Looks at every object, so it runs after edits and never at each tick."""
-        cameras = [item for item in context.scene().objects if item.type == "CAMERA"]
+        objects = list(context.scene().objects)
+        self._parents = {parent.as_pointer() for item in objects if (parent := item.parent)}
+        cameras = [item for item in objects if item.type == "CAMERA"]
         by_name = sorted(
             cameras, key=lambda camera: str(camera.name), reverse=True
         )  # An original wins over its copies.
