@@ -9,9 +9,8 @@ import {selectControlTarget, selectHasCapability} from '../../reducers/selectors
 import {viewfinder} from '../../shoot/Shoot';
 import {layout, MONITOR, PALETTES} from '../../Theme';
 
-const LONG_SIDE_PX = 640;
-
-export const Picture = ({aspect}) => {
+// One pixel a point: a denser picture would cost more in delay than it adds in detail.
+export const Picture = ({maxWidth}) => {
     const view = useRef(null);
     const isFocused = useIsFocused();
     const isForeground = useIsForeground();
@@ -19,7 +18,6 @@ export const Picture = ({aspect}) => {
     const hasPicture = useLiveValue(viewfinder.hasPicture);
     const isStale = useLiveValue(viewfinder.isStale);
     const isWatched = isOffered && isFocused && isForeground;
-    const maxWidth = Math.round(LONG_SIDE_PX * Math.min(aspect, 1));
 
     useEffect(() => (isWatched ? viewfinder.attach({show: (jpeg) => view.current.show(jpeg), maxWidth}) : undefined), [isWatched, maxWidth]);
 

@@ -23,7 +23,7 @@ export const Viewfinder = () => {
         <View style={StyleSheet.absoluteFill} onLayout={measure}>
             {frame && (
                 <View style={[styles.frame, frame]}>
-                    <Picture aspect={aspect} />
+                    <Picture maxWidth={Math.round(frame.width)} />
                     <FrameGuides frame={frame} />
                     <Horizon />
                     <Tally />
