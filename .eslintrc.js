@@ -32,6 +32,7 @@ module.exports = {
     extends: ['eslint:recommended', '@react-native'],
     plugins: ['import'],
     env: {es2022: true},
+    globals: {performance: 'readonly'},
     reportUnusedDisableDirectives: true,
     ignorePatterns: ['dist/', 'coverage/', '.venv/', 'vendor/', 'ios/', 'android/', '!.*.js'],
     settings: {
@@ -56,6 +57,7 @@ module.exports = {
             files: ['*.mjs'],
             env: {node: true},
             parserOptions: {ecmaVersion: 'latest', sourceType: 'module'},
+            rules: {'no-bitwise': 'off'},
         },
         {
             // Tests and scripts hand functions to the simulator's page.

@@ -46,7 +46,7 @@ test('the demo shoots a trace in a copy of the scene, and says where the files a
 
     assert.deepEqual({codec, hasAudio}, {codec: 'h264', hasAudio: false});
     assert.ok(Math.hypot(travel[0], travel[1] - 1, travel[2]) < 0.1, `The camera of the saved scene travels ${travel}`);
-    assert.equal(readdirSync(printed('Screenshots')).length, 6);
+    assert.equal(readdirSync(printed('Screenshots')).length, 5);
     assert.ok(readFileSync(scene).equals(original));
 });
 

@@ -25,6 +25,7 @@ const shootTake = async ({phone, companion, folder, samples: trace, isOwnSet}) =
 
     if (isOwnSet && !trace) {
         await phone.tap(phone.page.getByTestId('picture'), WALKER_IN_FRAME);
+        await app.text('optics.subjectSharp', {name: 'Walker'}).waitFor();
         await phone.page.getByRole('switch', {name: app.t('optics.followFocus')}).tap();
     }
 
@@ -46,20 +47,15 @@ const shootTake = async ({phone, companion, folder, samples: trace, isOwnSet}) =
 export const runDemo = async ({startBlender, blend, ...shoot}) => {
     console.log('Starting Blender and the simulator…');
 
-    // Without a display Blender draws in software, where the smallest preview gives by far the most frames.
-    const companion = await startBlender({headless: true, windowSize: [1280, 800], previewSize: 640});
+    // Without a display Blender draws in software, where a small window and preview give by far the most frames.
+    const companion = await startBlender({headless: true, previewSize: 640, showPanel: false});
     const phone = await openPhone({...DEVICES.medium, deviceScaleFactor: 2, settings: {playWithRec: true}});
 
     try {
         const videos = await shootTake({phone, companion, ...shoot});
         const screenshots = path.join(shoot.folder, 'screenshots');
 
-        await companion.evaluate(`
-            with in_window():
-                bpy.ops.wm.save_mainfile()
-                bpy.ops.screen.screenshot(filepath=${JSON.stringify(path.join(screenshots, '6-blender.png'))})
-        `);
-
+        await companion.evaluate('with in_window(): bpy.ops.wm.save_mainfile()');
         console.log([...videos.map((video) => `Video:        ${video}`), `Scene:        ${blend}`, `Screenshots:  ${screenshots}`].join('\n'));
     } finally {
         await phone.close();
