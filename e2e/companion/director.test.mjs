@@ -73,7 +73,7 @@ test('a rigged camera in a centimetre scene follows exactly, and is as it was in
     );
 });
 
-test('the viewfinder is upright, tells which pose it shows, and draws nothing while nothing changes', async () => {
+test('the viewfinder is upright, tells which pose it shows, draws only on a change, and gives back what it borrowed', async () => {
     await blender.open(RED_CARD);
 
     const settings = await blender.evaluate(USER_SETTINGS);
@@ -87,8 +87,6 @@ test('the viewfinder is upright, tells which pose it shows, and draws nothing wh
     assert.deepEqual([picture.width, picture.height], [160, 90]);
     assert.deepEqual([picture.at(0.25, 0.25), picture.at(0.75, 0.25), picture.at(0.25, 0.75)].map(isRed), [true, false, false]);
 
-    await until(async () => JSON.stringify(await blender.evaluate(USER_SETTINGS)) === JSON.stringify(settings));
-
     const count = phone.pictures.length;
 
     await sleep(500);
@@ -96,6 +94,9 @@ test('the viewfinder is upright, tells which pose it shows, and draws nothing wh
 
     phone.notify('lens', {lensMm: 18});
     await until(() => isRed(readFrame(phone.pictures.at(-1).jpeg).at(0.375, 0.375)));
+
+    await phone.call('viewfinder.stop');
+    await until(async () => JSON.stringify(await blender.evaluate(USER_SETTINGS)) === JSON.stringify(settings));
 });
 
 test('a phone that acknowledges nothing gets two pictures and does not hold up the other', async () => {

@@ -9,6 +9,7 @@ from ..core import clocks
 from ..core.picture import Picture
 from ..scene import context
 from ..scene.shot import View
+from .anti_aliasing import AntiAliasing
 from .viewport import BorrowedView
 
 IDLE_S = 2.0
@@ -19,11 +20,13 @@ class Capture:
 
     def __init__(self) -> None:
         self._view = BorrowedView()
+        self._anti_aliasing = AntiAliasing()
         self._buffer: Any = None
         self._drawn_at = 0.0
 
     def draw(self, view: View, size: tuple[int, int]) -> Picture:
         space, region = self._view.borrow()
+        self._anti_aliasing.suspend()
         if self._buffer is None or (self._buffer.width, self._buffer.height) != size:
             self._free()
             self._buffer = gpu.types.GPUOffScreen(*size)
@@ -37,12 +40,17 @@ class Capture:
         self._drawn_at = clocks.now()
         return Picture(size, np.frombuffer(pixels, np.uint8).reshape(size[1], -1)[::-1].copy())
 
-    def release_when_idle(self, now: float) -> None:
-        if self._buffer is not None and now - self._drawn_at > IDLE_S:
-            self.release()
+    def release_unused(self, now: float, *, is_watched: bool) -> None:
+        """Anti-aliasing stays off through a pause: turning it on again costs a burst of redraws at the desk."""
+        self._anti_aliasing.restore_if_exposed()
+        if now - self._drawn_at > IDLE_S:
+            self._view.give_back()
+            if not is_watched:
+                self.release()
 
     def release(self) -> None:
         self._view.give_back()
+        self._anti_aliasing.restore()
         self._free()
 
     def _free(self) -> None:

@@ -1,4 +1,4 @@
-"""The 3D view and the preference that drawing borrows, and their return."""
+"""The 3D view that drawing borrows, and its return."""
 
 from __future__ import annotations
 
@@ -38,7 +38,6 @@ class BorrowedView:
     def __init__(self) -> None:
         self._address = 0
         self._own_look: dict[tuple[str, str], Any] = {}
-        self._own_anti_aliasing: str | None = None
 
     def borrow(self) -> tuple[Any, Any]:
         """The space and its region. Found anew each time, because the user may close or show it at any moment."""
@@ -51,14 +50,6 @@ class BorrowedView:
             if (own := getattr(getattr(space, part), name)) != value:
                 self._own_look[part, name] = own
                 setattr(getattr(space, part), name, value)
-
-        # Anti-aliasing makes a draw up to seven times slower. It is left alone if Blender would save the change.
-        preferences = bpy.context.preferences
-        if preferences.is_dirty and preferences.use_preferences_save:
-            self._restore_anti_aliasing()
-        elif preferences.system.viewport_aa != "OFF":
-            self._own_anti_aliasing = preferences.system.viewport_aa
-            _set_anti_aliasing("OFF")
         return space, next(region for region in area.regions if region.type == "WINDOW")
 
     def give_back(self) -> None:
@@ -70,16 +61,3 @@ class BorrowedView:
                     for (part, name), value in self._own_look.items():
                         setattr(getattr(space, part), name, value)
         self._address, self._own_look = 0, {}
-        self._restore_anti_aliasing()
-
-    def _restore_anti_aliasing(self) -> None:
-        if self._own_anti_aliasing:
-            _set_anti_aliasing(self._own_anti_aliasing)
-            self._own_anti_aliasing = None
-
-
-def _set_anti_aliasing(samples: str) -> None:
-    preferences = bpy.context.preferences
-    was_dirty = preferences.is_dirty
-    preferences.system.viewport_aa = samples
-    preferences.is_dirty = was_dirty

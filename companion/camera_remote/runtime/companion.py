@@ -162,7 +162,7 @@ class Companion:
         with guard("recording"):
             focus_puller = self.server.phones.get(studio.roles.holder("focus") or "")
             studio.recorder.advance(clocks.now(), focus_puller.clock if focus_puller else None)
-            studio.feeds.capture.release_when_idle(clocks.now())
+            studio.feeds.capture.release_unused(clocks.now(), is_watched=self._is_drawing)
         with guard("publishing"):
             self.publisher.advance(clocks.now())
         self.server.flush()
