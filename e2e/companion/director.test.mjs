@@ -216,3 +216,24 @@ test('focus follows the subject as it and the camera move, also in the keys, unt
     assert.deepEqual(phone.state.control.subject, {objectName: 'Walker', follow: false});
     assert.equal((await blender.evaluate('camera_state()')).focusDistanceM, 3);
 });
+
+test('a camera linked from another file follows the phone and cannot be renamed', async () => {
+    await blender.open();
+    await blender.evaluate('library = bpy.data.filepath\nbpy.ops.wm.read_homefile(use_empty=True)');
+    await blender.evaluate(`
+        with bpy.data.libraries.load(library, link=True) as (_, linked):
+            linked.objects = ['Camera']
+        bpy.context.scene.collection.objects.link(linked.objects[0])
+    `);
+
+    const phone = await blender.join('director');
+
+    phone.sendPoses([levelPose([1, 2, 3], 30)]);
+    await phone.call('lens', {lensMm: 24});
+
+    const camera = await blender.evaluate("camera_state('Camera')");
+
+    assertPose(camera, levelPose([1, 2, 3], 30));
+    assert.equal(camera.lensMm, 24);
+    await assertRefused(phone.call('camera.rename', {id: phone.target().id, name: 'Mine'}), 'invalid', 'linkedCamera');
+});

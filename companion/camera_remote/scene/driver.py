@@ -52,7 +52,7 @@ class Driver:
     def observe(self, camera: Any) -> list[str]:
         """Takes on what the desk or animation did to the camera, and returns the channels that changed."""
         if "pose" in self._driven and overrides.is_rigged(camera) and not overrides.helper_of(camera):
-            self._unwritten.add("pose")  # The camera was rigged, or its override removed, under the phone's hands.
+            self._unwritten.add("pose")  # Rigged and not overridden: the phone's pose still rules.
             return self._adopt(read_shot(camera, context.depsgraph()), {"pose"})
         return self._adopt(read_shot(camera, context.depsgraph()), set())
 

@@ -26,7 +26,7 @@ def is_rigged(camera: Any) -> bool:
         any(camera.delta_location) or any(camera.delta_rotation_euler) or camera.delta_rotation_quaternion.w < 1
     )
     is_odd = has_deltas or min(*camera.scale, *camera.delta_scale) <= 0 or camera.rotation_mode == "AXIS_ANGLE"
-    return bool(camera.parent or camera.constraints or camera.library or is_odd or _is_animated(camera))
+    return bool(camera.parent or camera.constraints or is_odd or _is_animated(camera))
 
 
 def helper_of(camera: Any) -> Any:
@@ -35,11 +35,17 @@ def helper_of(camera: Any) -> Any:
 
 
 def movable(camera: Any) -> Any:
-    """The object whose location and rotation put the camera exactly there in the world."""
+    """The object whose location and rotation put the camera exactly there in the world.
+
+    None for a rigged camera that is linked from another file, which may not point at a local helper. The viewfinder
+    and the take follow the phone all the same.
+    """
     if not is_rigged(camera):
         return camera
     if helper := helper_of(camera):
         return helper
+    if camera.library:
+        return None
     # In no collection, the helper is neither seen nor saved.
     helper = bpy.data.objects.new(OVERRIDE, None)
     helper[HELPER_MARK] = True

@@ -40,6 +40,8 @@ def read_shot(camera: Any, depsgraph: Any) -> Shot:
 
 def write_pose(camera: Any, pose: Pose) -> None:
     item = overrides.movable(camera)
+    if item is None:
+        return
     matrix = context.matrix_of(pose)
     item.location = matrix.translation
     if item.rotation_mode == "QUATERNION":
