@@ -1,5 +1,6 @@
 import {parseArgs} from 'node:util';
 import {launchBlender} from './lib/blender.mjs';
+import {setUpCompanion} from './lib/setup.mjs';
 
 const USAGE = 'Usage: npm run companion -- [--scene FILE] [--port N] [--folder DIR] [--preview-size PX] [--python SCRIPT] [--lan]';
 
@@ -22,7 +23,11 @@ try {
     // npm runs scripts in the project's root; paths are meant from where the user typed them.
     process.chdir(process.env.INIT_CWD ?? '.');
 
-    const launch = launchBlender({...readOptions(), onOutput: (line) => console.error(line)});
+    const options = readOptions();
+
+    setUpCompanion();
+
+    const launch = launchBlender({...options, onOutput: (line) => console.error(line)});
 
     for (const signal of ['SIGTERM', 'SIGINT', 'SIGHUP']) {
         process.on(signal, () => launch.then((blender) => blender.stop()).catch(() => {}));

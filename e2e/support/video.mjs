@@ -37,3 +37,7 @@ export const readFrame = (source, index = 0) => {
 
     return {width, height, rgb, at};
 };
+
+/** A PNG of what an X display shows. */
+export const grabScreen = (display) =>
+    run('ffmpeg', ['-f', 'x11grab', '-draw_mouse', '0', '-i', display, '-frames:v', '1', '-c:v', 'png', '-f', 'image2pipe', '-']);

@@ -3,8 +3,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {DEVICES, openPhone} from '../../e2e/support/phone.mjs';
 import {operate} from '../../e2e/support/steps.mjs';
 import {handheldWalk} from '../../simulator/Motion.mjs';
-
-const WALKER_IN_FRAME = {x: 0.5, y: 0.55};
+import {WALKER_IN_FRAME} from './shoot.mjs';
 
 const shootTake = async ({phone, companion, folder, samples: trace, isOwnSet}) => {
     const samples = trace ?? handheldWalk();

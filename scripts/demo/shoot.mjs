@@ -6,6 +6,8 @@ import {startCompanion} from '../../e2e/support/companion.mjs';
 import {parseTrace} from '../../simulator/Trace.mjs';
 import {findBlender, ROOT} from '../lib/programs.mjs';
 
+export const WALKER_IN_FRAME = {x: 0.5, y: 0.55};
+
 const here = (name) => fileURLToPath(new URL(name, import.meta.url));
 
 /** Builds the demo set, and returns `file`. */
