@@ -4,42 +4,58 @@ from __future__ import annotations
 
 import hashlib
 import json
+import math
 import os
 from collections.abc import Iterable, Iterator
 from contextlib import suppress
 from pathlib import Path
 from typing import Any
 
-from .errors import log
+from . import limits
+from .checks import number
+from .errors import Refusal, log
 from .motion import Motion
+from .names import composed
 
 VERSION = 1
+
+# What reading a damaged entry can raise.
+DAMAGE = (KeyError, TypeError, ValueError, AttributeError, OverflowError, RecursionError, Refusal)
+
+_seconds = number(0, limits.TAKE_SECONDS)
 
 
 class Journal:
     def __init__(self, folder: Path, *identity: str) -> None:
-        # A digest, so that no name or id from outside chooses a path.
-        self.path = folder / f"{hashlib.sha256(json.dumps(identity).encode()).hexdigest()[:24]}.jsonl"
+        # A digest, so that no name or id from outside chooses a path. macOS spells one path in both Unicode forms.
+        digest = hashlib.sha256(json.dumps([composed(part) for part in identity]).encode()).hexdigest()
+        self.path = folder / f"{digest[:24]}.jsonl"
+        self._unwritten = bytearray()
 
     def append(self, entries: Iterable[dict[str, Any]]) -> None:
-        """A disk that refuses is logged and no more: the take goes on in memory."""
-        lines = "".join(json.dumps({"v": VERSION, **entry}, separators=(",", ":")) + "\n" for entry in entries)
+        """What the disk refuses goes out with the next entries. Meanwhile the take goes on in memory."""
+        was_behind = bool(self._unwritten)
+        for entry in entries:
+            self._unwritten += json.dumps({"v": VERSION, **entry}, separators=(",", ":")).encode() + b"\n"
         try:
             self.path.parent.mkdir(parents=True, exist_ok=True)
-            with self.path.open("ab+") as file:
+            with self.path.open("ab+", buffering=0) as file:
                 file.seek(max(file.seek(0, os.SEEK_END) - 1, 0))
-                is_torn = file.read(1) not in (b"", b"\n")
-                file.write(b"\n" * is_torn + lines.encode())
+                if file.read(1) not in (b"", b"\n"):
+                    file.write(b"\n")
+                written = file.write(self._unwritten)
+            del self._unwritten[: self._unwritten.rfind(b"\n", 0, written) + 1]
         except OSError as error:
-            log.warning("Camera Remote could not write its journal: %s", error)
+            if not was_behind:
+                log.warning("Camera Remote could not write its journal: %s", error)
 
     def read(self) -> Iterator[dict[str, Any]]:
         """Skips torn lines, and those of another version."""
         with suppress(OSError), self.path.open("rb") as file:
             for line in file:
-                with suppress(ValueError):
+                with suppress(*DAMAGE):
                     entry = json.loads(line)
-                    if isinstance(entry, dict) and entry.get("v") == VERSION:
+                    if entry["v"] == VERSION:
                         yield entry
 
 
@@ -49,11 +65,16 @@ class MotionLog:
     def __init__(self, folder: Path, take_id: str) -> None:
         self.motion = Motion()
         self.seconds = 0.0
+        self.samples = 0
         self._journal = Journal(folder / "motion", take_id)
         self._unflushed: dict[str, list[tuple[float, ...]]] = {}
 
+    def exists(self) -> bool:
+        return os.path.lexists(self._journal.path)
+
     def add(self, track: str, *row: float) -> None:
         self.motion.add(track, row)
+        self.samples += 1
         self._unflushed.setdefault(track, []).append(row)
 
     def flush(self, seconds: float) -> None:
@@ -62,9 +83,10 @@ class MotionLog:
 
     def load(self) -> MotionLog:
         for entry in self._journal.read():
-            with suppress(KeyError, TypeError, ValueError, AttributeError):
-                self.seconds = float(entry["seconds"])
+            with suppress(*DAMAGE):
+                self.seconds = _seconds("seconds", entry["seconds"])
                 for track, rows in entry["tracks"].items():
                     for row in rows:
-                        self.motion.add(track, row)
+                        if all(map(math.isfinite, row)) and (track != "pose" or any(row[-4:])):
+                            self.motion.add(track, row)
         return self

@@ -4,9 +4,14 @@ import json
 from contextlib import suppress
 from pathlib import Path
 
+from .checks import integer
 from .errors import log
+from .journal import DAMAGE
 
+VERSION = 1
 FOLDER_NAME = "Camera Remote"
+
+_preview_size = integer(64, 3840)
 
 
 class Settings:
@@ -17,17 +22,22 @@ class Settings:
         self.folder = ""
         self.preview_size = 1280
         self._path = data_folder / "settings.json"
-        with suppress(OSError, ValueError, KeyError, TypeError, OverflowError):
-            stored = json.loads(self._path.read_text(encoding="utf-8"))
-            self.preview_size = min(max(int(stored["previewSize"]), 64), 3840)
-            self.folder = stored["folder"] if isinstance(stored["folder"], str) else ""
+        with suppress(OSError, *DAMAGE):
+            stored = json.loads(self._path.read_bytes())
+            if stored["v"] == VERSION:
+                with suppress(*DAMAGE):
+                    self.preview_size = _preview_size("previewSize", stored["previewSize"])
+                if Path(stored["folder"]).is_absolute() and "\0" not in stored["folder"]:
+                    self.folder = stored["folder"]
 
     def update(self, *, folder: str | None = None, preview_size: int | None = None) -> None:
         self.folder = self.folder if folder is None else folder
         self.preview_size = preview_size or self.preview_size
+        draft = self._path.with_suffix(".new")  # A full disk must not cost the settings that were there.
         try:
             self.data_folder.mkdir(parents=True, exist_ok=True)
-            self._path.write_text(json.dumps({"folder": self.folder, "previewSize": self.preview_size}), "utf-8")
+            draft.write_text(json.dumps({"v": VERSION, "folder": self.folder, "previewSize": self.preview_size}))
+            draft.replace(self._path)
         except OSError as error:
             log.warning("Camera Remote could not save its settings: %s", error)
 

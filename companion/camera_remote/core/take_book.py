@@ -6,8 +6,8 @@ from pathlib import Path
 from typing import Any
 
 from .errors import Refusal
-from .journal import Journal, MotionLog
-from .takes import PHONE_AT_WORK, Recording, Take
+from .journal import DAMAGE, Journal, MotionLog
+from .takes import PHONE_AT_WORK, Recording, Take, restore
 
 
 class TakeBook:
@@ -96,8 +96,8 @@ class TakeBook:
     def _load(self) -> None:
         entry: dict[str, Any]
         for entry in self._journal.read():
-            with suppress(KeyError, TypeError):
-                self._keep(Take(**entry["take"]) if "take" in entry else Recording(**entry["recording"]))
+            with suppress(*DAMAGE):
+                self._keep(restore(Take, entry["take"]) if "take" in entry else restore(Recording, entry["recording"]))
 
         # What Blender left unfinished when it died.
         for take in self.takes.values():

@@ -2,15 +2,16 @@
 
 from __future__ import annotations
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, fields
 from pathlib import Path
-from typing import Any
+from typing import Any, TypeVar
 
-from . import limits
+from . import checks, limits
 from .mp4 import playable_seconds
 
 PHONE_STATES = ("pending", "transferring", "saved", "failed", "tooLarge")
 PHONE_AT_WORK = ("pending", "transferring")
+SHORTFALL_S = 1.0
 
 
 @dataclass
@@ -32,15 +33,19 @@ class Recording:
     def is_saving(self) -> bool:
         return self.mac_state == "writing" or self.phone_state in PHONE_AT_WORK
 
-    def settle(self, failure: str | None = None) -> None:
-        """Judges the finished file by what is on the disk."""
+    def settle(self, expected_s: float = 0.0, failure: str = "encoderFailed") -> None:
+        """Judges the finished file by what is on the disk. `failure` explains one that is there but not whole."""
         path = Path(self.path)
-        seconds = playable_seconds(path)
-        if failure or seconds is None:
+        try:
+            size, seconds = path.stat().st_size, playable_seconds(path)
+        except (OSError, ValueError) as error:
+            size, seconds = 0, None
+            failure = "folderUnwritable" if isinstance(error, PermissionError) else "fileMissing"
+        if seconds is None or seconds < expected_s - SHORTFALL_S:
             self.mac_state = "failed"
-            self.fail_on_phone(failure or ("encoderFailed" if path.exists() else "fileMissing"))
+            self.fail_on_phone(failure)
             return
-        self.mac_state, self.duration_s, self.size_bytes = "saved", seconds, path.stat().st_size
+        self.mac_state, self.duration_s, self.size_bytes = "saved", seconds, size
         if self.size_bytes > limits.PHONE_FILE_BYTES:
             self.phone_state, self.error_text, self.saver = "tooLarge", None, None
 
@@ -84,3 +89,27 @@ class Take:
     @property
     def frame_at_rec(self) -> float:
         return self.start_frame if self.aligned_frame is None else self.aligned_frame
+
+
+Record = TypeVar("Record", Take, Recording)
+
+_STORED_TYPES = {"str": (str,), "int": (int,), "float": (int, float), "dict[str, Any]": (dict,), "None": (type(None),)}
+_FRAME = checks.number(-2 * limits.FRAME, 2 * limits.FRAME)
+_STORED_RANGES = {
+    "fps": checks.number(0.001, 100_000),
+    "motion_seconds": checks.number(0, limits.TAKE_SECONDS),
+    "start_frame": _FRAME,
+    "aligned_frame": _FRAME,
+}
+
+
+def restore(kind: type[Record], stored: dict[str, Any]) -> Record:
+    """A record from the journal. It raises on damage, which would otherwise surface in every state push."""
+    known = {each.name: str(each.type) for each in fields(kind) if each.name in stored}
+    for name, annotation in known.items():
+        value = stored[name]
+        if not any(type(value) in _STORED_TYPES[option] for option in annotation.split(" | ")):
+            raise TypeError(f"{name} is no {annotation}")
+        if isinstance(value, (int, float)):
+            _STORED_RANGES.get(name, checks.number(0, 2**53))(name, value)
+    return kind(**{name: stored[name] for name in known})

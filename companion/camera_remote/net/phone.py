@@ -1,6 +1,7 @@
 from __future__ import annotations
 
 import asyncio
+from collections.abc import Awaitable
 from contextlib import suppress
 from typing import TYPE_CHECKING, Any
 
@@ -18,6 +19,7 @@ if TYPE_CHECKING:
 POLICY_VIOLATION = 1008
 PING_SECONDS = 5
 MISSED_PINGS = 3
+LONGEST_READ_S = 0.25
 
 
 class Phone(WebSocketHandler):
@@ -52,10 +54,35 @@ class Phone(WebSocketHandler):
     def on_pong(self, data: bytes) -> None:
         self._missed_pings = 0
 
-    def on_message(self, message: str | bytes) -> None:
+    def on_message(self, message: str | bytes) -> Awaitable[None] | None:
+        """Tornado reads on for as long as messages wait, unless it is given something to await.
+
+        So after a stall a phone's backlog is read in one go, but no flood keeps Blender's thread.
+        """
         self._missed_pings = 0
-        if self._is_dismissed:
-            return
+        if not self._is_dismissed:
+            self._receive(message)
+        has_time = clocks.now() - self._server.listening_since < LONGEST_READ_S
+        return None if has_time and self.device_id and not self._is_dismissed else asyncio.sleep(0)
+
+    def notify(self, method: str, params: dict[str, Any]) -> None:
+        self.send(rpc.notification(method, params))
+
+    def send(self, frame: str | bytes) -> None:
+        """Never waits, and may be called while the server's loop is not running."""
+        self.unsent_bytes += len(frame)
+        if self.unsent_bytes > limits.UNSENT_BYTES:
+            self.dismiss("tooSlow")
+        else:
+            self._server.loop.call_soon(self._write, frame)
+
+    def dismiss(self, reason: str) -> None:
+        if not self._is_dismissed:
+            self._is_dismissed = True
+            self._server.loop.call_soon(self.close, POLICY_VIOLATION, reason)
+            self._server.loop.call_soon(self._server.closed, self)
+
+    def _receive(self, message: str | bytes) -> None:
         if not self._allowance.spend(clocks.now()):
             self.send(rpc.error(None, Refusal("rateLimited", "Too many messages")))
             self.dismiss("rateLimited")
@@ -74,23 +101,6 @@ class Phone(WebSocketHandler):
         except Exception as fault:
             log.exception("Camera Remote: %s failed", request.method)
             self.send(rpc.refusal_of(request, Refusal("failed", f"Blender could not do that: {fault}")))
-
-    def notify(self, method: str, params: dict[str, Any]) -> None:
-        self.send(rpc.notification(method, params))
-
-    def send(self, frame: str | bytes) -> None:
-        """Never waits, and may be called while the server's loop is not running."""
-        self.unsent_bytes += len(frame)
-        if self.unsent_bytes > limits.UNSENT_BYTES:
-            self.dismiss("tooSlow")
-        else:
-            self._server.loop.call_soon(self._write, frame)
-
-    def dismiss(self, reason: str) -> None:
-        if not self._is_dismissed:
-            self._is_dismissed = True
-            self._server.loop.call_soon(self.close, POLICY_VIOLATION, reason)
-            self._server.loop.call_soon(self._server.closed, self)
 
     def _answer(self, request: rpc.Request) -> dict[str, Any] | None:
         if request.method == "hello":

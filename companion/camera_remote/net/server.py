@@ -36,11 +36,24 @@ class Host(Protocol):
 
 
 class _LocalServer(HTTPServer):
+    """Counts every stream itself: Tornado forgets one that became a WebSocket, and Windows can watch only 512."""
+
+    def initialize(self, *arguments: Any, **options: Any) -> None:
+        super().initialize(*arguments, **options)
+        self.peers: dict[IOStream, str] = {}
+
     def handle_stream(self, stream: IOStream, address: tuple[Any, ...]) -> None:
-        if is_local(address[0]) and len(self._connections) < limits.OPEN_CONNECTIONS:
+        self.peers = {each: peer for each, peer in self.peers.items() if not each.closed()}
+        if may_connect(address[0], list(self.peers.values())):
+            self.peers[stream] = address[0]
             super().handle_stream(stream, address)
         else:
             stream.close()
+
+
+def may_connect(peer: str, connected: list[str]) -> bool:
+    has_room = len(connected) < limits.OPEN_CONNECTIONS and connected.count(peer) < limits.CONNECTIONS_PER_PEER
+    return has_room and is_local(peer)
 
 
 def _bind(address: str, port: int) -> list[socket.socket]:
@@ -59,9 +72,10 @@ class Server:
         self.host = host
         self.phones: dict[str, Phone] = {}
         self.downloaded_at = -1.0
-        self.stepped_at = clocks.now()
+        self.stepped_at = self.listening_since = clocks.now()
         self._unpaired: list[Phone] = []
         self._known_peers: dict[str, str] = {}
+        self._last_clocks: dict[str, clocks.PhoneClock] = {}
 
         hosts = own_hosts() if lan else [LOOPBACK]
         sockets = _bind("0.0.0.0" if lan else LOOPBACK, port)
@@ -76,6 +90,7 @@ class Server:
 
     def step(self) -> None:
         """Reads and answers for a millisecond, or a little longer during a download."""
+        self.listening_since = clocks.now()
         timer = self.loop.call_later(DOWNLOAD_STEP_S if self.is_downloading else STEP_S, self.loop.stop)
         try:
             self.loop.run_forever()
@@ -86,6 +101,7 @@ class Server:
 
     def flush(self) -> None:
         """Sends what waits, without waiting."""
+        self.listening_since = clocks.now()
         self.loop.stop()
         self.loop.run_forever()
 
@@ -113,6 +129,9 @@ class Server:
         phone.device_id = device_id
         self.phones[device_id] = phone
         self._known_peers[device_id] = phone.request.remote_ip or ""
+        if earlier := self._last_clocks.get(device_id):
+            phone.clock.succeed(earlier)
+        self._last_clocks[device_id] = phone.clock
 
     def closed(self, phone: Phone) -> None:
         if phone in self._unpaired:
@@ -121,7 +140,7 @@ class Server:
             del self.phones[phone.device_id]
             self.host.phone_dropped(phone)
 
-    async def _listen(self, sockets: list[socket.socket]) -> HTTPServer:
+    async def _listen(self, sockets: list[socket.socket]) -> _LocalServer:
         application = Application(
             [("/", Phone, {"server": self}), ("/recordings/([^/]+)", Download, {"server": self})],
             websocket_max_message_size=limits.MESSAGE_BYTES,
@@ -136,10 +155,9 @@ class Server:
         self._http.stop()
         await asyncio.sleep(0.02)  # The last state push goes out.
         for phone in [*self._unpaired, *self.phones.values()]:
-            connection: Any = phone.ws_connection
             phone.close(1001, "stopped")
-            if connection:
-                connection.stream.close()
+        for stream in self._http.peers:
+            stream.close()
         await self._http.close_all_connections()
         await asyncio.sleep(0.01)
         leftovers = asyncio.all_tasks() - {asyncio.current_task()}

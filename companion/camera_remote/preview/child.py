@@ -52,11 +52,13 @@ class Child:
             assert self._process.stdin
             self._process.stdin.close()
 
+    def wait(self, seconds: float) -> None:
+        with suppress(subprocess.TimeoutExpired):
+            self._process.wait(seconds)
+
     def close(self, patience_s: float) -> None:
         self.end_input()
-        try:
-            self._process.wait(patience_s)
-        except subprocess.TimeoutExpired:
-            self._process.kill()
-            self._process.wait()
+        self.wait(patience_s)
+        self._process.kill()
+        self._process.wait()
         shutil.rmtree(self.spool, ignore_errors=True)

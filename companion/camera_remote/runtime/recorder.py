@@ -1,8 +1,10 @@
 from __future__ import annotations
 
+import math
 import os
 import uuid
-from contextlib import suppress
+from collections.abc import Callable
+from contextlib import ExitStack
 from datetime import datetime, timezone
 from pathlib import Path
 from typing import Any
@@ -12,12 +14,13 @@ import bpy
 from ..core import clocks, limits
 from ..core.clocks import Moment, PhoneClock
 from ..core.errors import FaultGuard, Refusal
+from ..core.journal import MotionLog
 from ..core.names import take_name
 from ..core.pacing import picture_size
 from ..core.pose import Pose
 from ..core.settings import Settings
 from ..core.takes import Recording, Take
-from ..preview.video import Video, is_nearly_full, reserve
+from ..preview.video import Video, is_nearly_full
 from ..preview.viewport import best_area
 from ..scene import context, keying
 from .feeds import Feeds
@@ -26,7 +29,7 @@ from .live_take import LiveTake
 from .stage import Stage
 
 LATE_SAMPLES_S = 2.0
-HUNG_ENCODER_S = 300.0
+ENCODER_PATIENCE_S = 30.0
 
 
 def _timestamp() -> str:
@@ -69,22 +72,18 @@ class Recorder:
 
     def start(self, take_id: str | None, rec: Moment) -> Take:
         stage, book = self._stage, self._library.book
+        if take_id and MotionLog(book.folder, take_id).exists():
+            raise Refusal("invalid", "A take of another scene has that id")
         stage.write()
         take = Take(take_id or uuid.uuid4().hex, book.next_index(), "", context.scene().frame_current, _timestamp())
         take.fps, take.source_name = context.fps(), stage.camera().name
         take.source_settings = keying.settings_of(stage.camera())
         take.name = self._name(take, take.source_name)
 
-        # The target first, so that its video gets the take's own name.
-        ids = sorted(stage.record_ids, key=lambda camera_id: (camera_id != stage.target_id, camera_id))
-        size = picture_size(context.aspect(), self._settings.preview_size)
-        recordings = [self._reserve(take, camera_id) for camera_id in ids]
-        videos = [Video(recording, self._feeds.of_camera(recording.camera_id), size) for recording in recordings]
-
-        self.running = LiveTake(take, videos, stage, rec, book.folder)
+        self.running = LiveTake(take, self._open_videos(take), stage, rec, book.folder)
         stage.listeners.append(self.running.hear)
         self._make_current(take)
-        book.save(*recordings)
+        book.save(*(video.recording for video in self.running.videos))
         self._draw(self.running)
         return take
 
@@ -114,10 +113,10 @@ class Recorder:
     def advance(self, now: float, focus_clock: PhoneClock | None) -> None:
         if live := self.running:
             self._draw(live)
-            self._settle_videos(live, wait=False)
+            self._settle_videos(live, lambda video: video.has_exited)
             if live.is_flush_due(now):
                 live.flush()
-                if live.elapsed > limits.TAKE_SECONDS:
+                if live.elapsed > limits.TAKE_SECONDS or live.log.samples > limits.TAKE_SAMPLES:
                     self.stop(reason="tooLong")
                 elif any(is_nearly_full(Path(video.recording.path).parent) for video in live.videos):
                     self.stop(reason="diskFull")
@@ -127,17 +126,23 @@ class Recorder:
             heard_until = Moment(focus_clock.newest_t, focus_clock).since(live.rec) if focus_clock else None
             if heard_until is None or heard_until > live.take.motion_seconds or waited > LATE_SAMPLES_S:
                 self._key(live, context.scene())
-            self._settle_videos(live, wait=waited > HUNG_ENCODER_S)
+            self._settle_videos(live, lambda video: video.has_exited or video.is_hung())
             if live.take.phase == "ended" and not live.videos:
                 self.finishing.remove(live)
 
     def finish_now(self, reason: str, scene: Any) -> None:
-        """Ends and saves everything before returning. Without a scene to key into, the journal has the motion."""
+        """Ends and saves everything before returning. Without a scene to key into, the journal has the motion.
+
+        An encoder that is far behind is left to finish by itself; its file is judged when the journal is next read.
+        """
         self.stop(reason=reason)
+        deadline = clocks.now() + ENCODER_PATIENCE_S
         while self.finishing:
             live = self.finishing.pop()
-            self._settle_videos(live, wait=True)
             self._key(live, scene)
+            for video in live.videos:
+                video.wait(max(deadline - clocks.now(), 0))
+            self._settle_videos(live, lambda video: video.has_exited)
 
     def _make_current(self, take: Take) -> None:
         stage, depsgraph = self._stage, context.depsgraph()
@@ -151,22 +156,31 @@ class Recorder:
 
         return take_name(Path(bpy.data.filepath).stem, camera_name, take.index, is_taken)
 
-    def _reserve(self, take: Take, camera_id: str) -> Recording:
-        camera_name = self._stage.cameras.get(camera_id).name
-        path = self.folder() / f"{self._name(take, camera_name)}.mp4"
-        reserve(path)
-        return Recording(uuid.uuid4().hex, take.id, camera_id, camera_name, str(path))
+    def _open_videos(self, take: Take) -> list[Video]:
+        """All of them or none. The target comes first, so that its video gets the take's own name."""
+        stage = self._stage
+        size = picture_size(context.aspect(), self._settings.preview_size)
+        videos = []
+        with ExitStack() as undo:
+            for camera_id in sorted(stage.record_ids, key=lambda each: (each != stage.target_id, each)):
+                camera_name = stage.cameras.get(camera_id).name
+                path = self.folder() / f"{self._name(take, camera_name)}.mp4"
+                recording = Recording(uuid.uuid4().hex, take.id, camera_id, camera_name, str(path))
+                videos.append(Video(recording, self._feeds.of_camera(camera_id), size))
+                undo.callback(videos[-1].close, 0)
+            undo.pop_all()
+        return videos
 
     def _draw(self, live: LiveTake) -> None:
         for video in live.videos:
-            # Without its camera or a 3D view, a video repeats its last frame.
-            with self._guard("drawing a video frame"), suppress(Refusal):
+            with self._guard("drawing a video frame"):
                 video.advance(live.frames_due())
 
-    def _settle_videos(self, live: LiveTake, *, wait: bool) -> None:
-        for video in [video for video in live.videos if wait or video.has_exited]:
+    def _settle_videos(self, live: LiveTake, is_over: Callable[[Video], bool]) -> None:
+        for video in [video for video in live.videos if is_over(video)]:
             live.videos.remove(video)
-            video.close()
+            # An encoder that ends before the take does has not written all of it.
+            video.close(math.inf if live is self.running else live.take.duration_s)
             self._library.book.save(video.recording)
 
     def _key(self, live: LiveTake, scene: Any) -> None:

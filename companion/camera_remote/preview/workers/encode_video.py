@@ -11,6 +11,7 @@ import shutil
 import signal
 import sys
 from collections.abc import Iterator
+from contextlib import suppress
 from pathlib import Path
 from typing import Any
 
@@ -20,14 +21,18 @@ LAST_FRAME = 1_000_000
 
 
 def pictures(spool: Path) -> Iterator[Path]:
-    shown = None
+    shown: set[Path] = set()
     for line in sys.stdin:
         number, count = map(int, line.split())
         picture = spool / f"{number}.tif"
-        if shown and shown != picture:
-            shown.unlink()
-        shown = picture
-        yield from [picture] * count
+        for earlier in shown - {picture}:
+            with suppress(PermissionError):  # On Windows a virus scanner may hold it for a moment.
+                earlier.unlink(missing_ok=True)
+                shown.remove(earlier)
+        shown.add(picture)
+        for _ in range(count):
+            os.utime(spool)  # A sign of life.
+            yield picture
 
 
 def prepare(scene: Any, job: dict[str, Any], first: Path) -> Any:
@@ -35,7 +40,7 @@ def prepare(scene: Any, job: dict[str, Any], first: Path) -> Any:
     render = scene.render
     render.resolution_x, render.resolution_y = job["size"]
     render.resolution_percentage = 100
-    render.fps, render.fps_base = job["fps"], job["fps_base"]
+    render.fps, render.fps_base = job["fps"], job["base"]
     render.dither_intensity = 0
     render.use_file_extension = False
     render.filepath = compat["literal_path"](job["path"])
@@ -55,26 +60,34 @@ def prepare(scene: Any, job: dict[str, Any], first: Path) -> Any:
     return strip
 
 
+def encode(job: dict[str, Any], waiting: Iterator[Path]) -> None:
+    first = next(waiting, None)
+    if first is None:
+        return
+    scene = bpy.context.scene
+    strip = prepare(scene, job, first)
+
+    def show_next(*_arguments: Any) -> None:
+        with suppress(StopIteration, OSError):  # The take is over, or somebody emptied the temporary folder.
+            strip.elements[0].filename = next(waiting).name
+            return
+        scene.frame_current = LAST_FRAME  # Blender takes the animation as done, and closes the file.
+
+    bpy.app.handlers.render_write.append(show_next)
+    bpy.ops.render.render(animation=True)
+
+
 def main() -> None:
     if hasattr(signal, "SIGPIPE"):
         signal.signal(signal.SIGPIPE, signal.SIG_IGN)
     job = json.loads(os.environ["CAMERA_REMOTE_JOB"])
     spool = Path(job["spool"])
-    scene = bpy.context.scene
-    waiting = pictures(spool)
-    strip = prepare(scene, job, next(waiting))
-
-    def show_next(*_arguments: Any) -> None:
-        if picture := next(waiting, None):
-            strip.elements[0].filename = picture.name
-        else:
-            scene.frame_current = LAST_FRAME  # Blender takes the animation as done, and closes the file.
-
-    bpy.app.handlers.render_write.append(show_next)
-    bpy.ops.render.render(animation=True)
-    shutil.rmtree(spool, ignore_errors=True)
-    if next(waiting, None):
-        raise RuntimeError("The encoder stopped before the take did")
+    try:
+        encode(job, pictures(spool))
+    except (RuntimeError, OSError) as error:  # The companion judges by the file.
+        print(f"Camera Remote could not write {job['path']}: {error}", file=sys.stderr)
+    finally:
+        shutil.rmtree(spool, ignore_errors=True)
 
 
 if __name__ == "__main__":
