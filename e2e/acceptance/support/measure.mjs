@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict';
+import {until} from '../../support/until.mjs';
+
+const MILLIMETRE = 0.001;
+
+/** Between two numbers or two points. */
+export const distance = (a, b) => Math.hypot(...[a].flat().map((value, axis) => value - [b].flat()[axis]));
+
+export const assertNear = (actual, expected, tolerance = MILLIMETRE) =>
+    assert.ok(distance(actual, expected) <= tolerance, `${actual} is not within ${tolerance} of ${expected}`);
+
+/** Waits until Blender's camera has these values, such as `{position, lensMm}`. */
+export const cameraReaches = async (desk, values, name) => {
+    let camera;
+
+    const isThere = async () => {
+        camera = await desk.camera(name);
+
+        return Object.entries(values).every(([key, value]) => distance(camera[key], value) <= MILLIMETRE);
+    };
+
+    await until(isThere).catch((cause) => {
+        throw new Error(`The camera has ${JSON.stringify(camera)}, not ${JSON.stringify(values)}`, {cause});
+    });
+};
+
+/** The median speed in m/s over the frames in which a keyed camera moves. */
+export const cruisingSpeed = (keys) => {
+    const speeds = keys
+        .slice(1)
+        .map((key, index) => distance(key.position, keys[index].position) / (key.seconds - keys[index].seconds))
+        .filter((speed) => speed > 0.01)
+        .sort((a, b) => a - b);
+
+    return speeds[Math.floor(speeds.length / 2)];
+};
