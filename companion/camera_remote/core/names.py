@@ -6,6 +6,7 @@ import itertools
 import re
 import unicodedata
 from collections.abc import Callable
+from pathlib import Path
 from typing import Any
 
 from . import checks, limits
@@ -16,6 +17,18 @@ _any_text = checks.text(limits.MESSAGE_BYTES, 0)
 
 def composed(name: str) -> str:
     return unicodedata.normalize("NFC", name)
+
+
+def folded(name: str) -> str:
+    """Equal for file names that macOS or Windows takes for the same, so a folder can be copied there whole."""
+    return composed(name).casefold()
+
+
+def file_names(folder: Path) -> set[str]:
+    try:
+        return {folded(path.name) for path in folder.iterdir()}
+    except OSError:
+        return set()
 
 
 def clean_name(field: str, value: Any) -> str:

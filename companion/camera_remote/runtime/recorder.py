@@ -1,7 +1,6 @@
 from __future__ import annotations
 
 import math
-import os
 import uuid
 from collections.abc import Callable
 from contextlib import ExitStack
@@ -15,7 +14,7 @@ from ..core import clocks, limits
 from ..core.clocks import Moment, PhoneClock
 from ..core.errors import FaultGuard, Refusal
 from ..core.journal import MotionLog
-from ..core.names import take_name
+from ..core.names import file_names, folded, take_name
 from ..core.pacing import picture_size
 from ..core.pose import Pose
 from ..core.settings import Settings
@@ -151,8 +150,10 @@ class Recorder:
         self._library.book.save(take)
 
     def _name(self, take: Take, camera_name: str) -> str:
+        files = file_names(self.folder())
+
         def is_taken(name: str) -> bool:
-            return name in bpy.data.objects or os.path.lexists(self.folder() / f"{name}.mp4")
+            return name in bpy.data.objects or folded(f"{name}.mp4") in files
 
         return take_name(Path(bpy.data.filepath).stem, camera_name, take.index, is_taken)
 
