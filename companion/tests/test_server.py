@@ -4,11 +4,12 @@ import asyncio
 import json
 
 import pytest
-from tornado.httpclient import AsyncHTTPClient
-from tornado.websocket import websocket_connect
+from tornado.httpclient import AsyncHTTPClient, HTTPClientError
+from tornado.websocket import WebSocketError, websocket_connect
 
 from camera_remote.core import limits
-from camera_remote.net.server import Server
+from camera_remote.net import phone
+from camera_remote.net.server import Server, may_connect
 
 VIDEO = bytes(range(256)) * 10_000
 
@@ -45,6 +46,11 @@ class Client:
     def send(self, frame):
         run(self._server, lambda: self._socket.write_message(frame))
         return self.read()
+
+    def send_unread(self, *frames):
+        """In one packet, masked with zeros, and without giving the server a turn."""
+        packet = b"".join(bytes([0x81, 0x80 | len(frame), 0, 0, 0, 0]) + frame.encode() for frame in frames)
+        self._socket.protocol.stream.socket.sendall(packet)
 
     def read(self):
         frame = run(self._server, self._socket.read_message)
@@ -135,3 +141,63 @@ def test_a_busy_port_gives_way_to_the_next(server):
     second = Server(server.host, server.pairing.port, lan=False)
     second.close()
     assert second.pairing.port > server.pairing.port
+
+
+def test_a_message_over_the_size_limit_closes_the_socket(server, monkeypatch):
+    monkeypatch.setattr(limits, "MESSAGE_BYTES", 1000)
+    small = Server(server.host, 0, lan=False)
+    assert Client(small).send(" " * 1001) == "message too big"
+    small.close()
+
+
+def test_sockets_that_say_nothing_make_room_for_a_phone(server):
+    silent = [Client(server) for _ in range(limits.UNPAIRED_SOCKETS)]
+    assert [Client(server).hello(), silent[0].read()] == ["ok", "tooManyConnections"]
+
+
+def test_a_phone_too_many_is_refused_but_a_known_one_comes_back(server):
+    assert {Client(server).hello(deviceId=str(number)) for number in range(limits.PAIRED_PHONES)} == {"ok"}
+    assert [Client(server).hello(), Client(server).hello(deviceId="0")] == ["rateLimited", "ok"]
+
+
+def test_a_phone_that_answers_no_pings_is_dropped(server, monkeypatch):
+    monkeypatch.setattr(phone, "PING_SECONDS", 0.05)
+    monkeypatch.setattr(phone.Phone, "on_pong", lambda *_: None)
+    assert Client(server).read() == "silent"
+
+
+def test_a_phone_that_reads_nothing_is_dropped(server):
+    client = Client(server)
+    client.hello()
+    server.phones["a"].send(bytes(limits.UNSENT_BYTES + 1))
+    assert [client.read(), server.phones] == ["tooSlow", {}]
+
+
+def test_open_sockets_count_against_the_connections(server, monkeypatch):
+    monkeypatch.setattr(limits, "CONNECTIONS_PER_PEER", 1)
+    client = Client(server)
+    with pytest.raises((OSError, HTTPClientError, WebSocketError)):
+        Client(server)
+    assert client.hello() == "ok"
+
+
+def test_only_local_peers_connect_and_none_takes_all_the_room():
+    crowd = ["192.168.1.9"] * limits.CONNECTIONS_PER_PEER
+    assert [may_connect(peer, crowd) for peer in ("192.168.1.8", "192.168.1.9", "203.0.113.4")] == [True, False, False]
+    assert not may_connect("192.168.1.8", ["10.0.0.1"] * limits.OPEN_CONNECTIONS)
+
+
+def test_a_backlog_is_read_in_one_go_but_a_flood_gives_way(server, monkeypatch):
+    client, turns = Client(server), []
+    client.hello()
+    monkeypatch.setattr(server.host, "handle", lambda *_: turns.append(server.listening_since))
+
+    def turns_taken(seconds):
+        monkeypatch.setattr(phone, "LONGEST_READ_S", seconds)
+        turns.clear()
+        client.send_unread(*['{"jsonrpc": "2.0", "method": "ping"}'] * 20)
+        while len(turns) < 20:
+            server.flush()
+        return len(set(turns))
+
+    assert (turns_taken(60), turns_taken(0)) == (1, 20)

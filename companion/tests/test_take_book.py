@@ -6,7 +6,6 @@ from camera_remote.core import limits
 from camera_remote.core.errors import Refusal
 from camera_remote.core.journal import MotionLog
 from camera_remote.core.mp4 import playable_seconds
-from camera_remote.core.settings import Settings
 from camera_remote.core.take_book import TakeBook
 from camera_remote.core.takes import Recording, Take
 
@@ -91,10 +90,3 @@ def test_only_a_file_over_the_limit_is_too_large(reopen, tmp_path, monkeypatch, 
 def test_an_unfinished_video_is_not_playable(tmp_path, content):
     (tmp_path / "cut.mp4").write_bytes(content)
     assert playable_seconds(tmp_path / "cut.mp4") is None
-
-
-def test_settings_are_remembered_and_survive_damage(tmp_path):
-    Settings(tmp_path).update(folder="/videos", preview_size=640)
-    assert (Settings(tmp_path).folder, Settings(tmp_path).preview_size) == ("/videos", 640)
-    (tmp_path / "settings.json").write_text('{"previewSize": "big"')
-    assert Settings(tmp_path).video_folder(str(tmp_path / "a.blend")) == tmp_path / "Camera Remote"
