@@ -83,21 +83,3 @@ def keys_of(name):
         )
     scene.frame_set(before)
     return keys
-
-
-drawn_pickers = []
-bpy.types.SpaceFileBrowser.draw_handler_add(
-    lambda: drawn_pickers.append((bpy.context.window, bpy.context.area)), (), "WINDOW", "POST_PIXEL"
-)
-
-
-def choose_in_picker(folder):
-    """Confirms a folder in the file browser. False until that is on the screen: any sooner would crash Blender."""
-    if not drawn_pickers:
-        return False
-    window, area = drawn_pickers[-1]
-    area.spaces.active.params.directory = folder.encode()
-    with bpy.context.temp_override(window=window, area=area):
-        bpy.ops.file.execute()
-    drawn_pickers.clear()
-    return True
