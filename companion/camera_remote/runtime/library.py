@@ -10,7 +10,7 @@ from ..core.journal import MotionLog
 from ..core.motion import Motion
 from ..core.take_book import TakeBook
 from ..core.takes import Take
-from ..scene import context, keying
+from ..scene import context, keying, take_origins
 from .stage import Stage
 
 
@@ -24,9 +24,11 @@ class Library:
     def __init__(self, stage: Stage, data_folder: Path) -> None:
         self.book = TakeBook(data_folder, *scene_identity())
         self._stage = stage
+        self._gather()
 
     def open_scene(self) -> None:
         self.book = TakeBook(self.book.folder, *scene_identity())
+        self._gather()
 
     def follow_renames(self) -> None:
         if scene_identity() != self.book.identity:
@@ -47,6 +49,7 @@ class Library:
         keys = motion.resample(take.motion_seconds, take.fps, take.frame_at_rec)
         take.gaps = keys.gaps
         keying.build_camera(scene, take, keys)
+        take_origins.note(scene, take.id, self.book.identity)
 
     def rebuild(self, take_id: str) -> None:
         take = self.book.take(take_id)
@@ -63,9 +66,22 @@ class Library:
         self._stage.scan()
         self._stage.push_undo("Rebuild Take")
 
-    def use(self, take_id: str) -> None:
+    def use(self, take_id: str) -> int:
+        """Returns how many of the take's frames lie below 0, where Blender's frame range cannot reach."""
         camera = self.keyed_camera(take_id)
         # The step before holds what the phone changed, so that one undo takes back this and nothing else.
         self._stage.push_undo("Camera Remote")
         keying.make_render_camera(camera)
         self._stage.push_undo("Use This Take")
+        return max(-keying.frame_range(camera)[0], 0)
+
+    def _gather(self) -> None:
+        """Brings along the takes that this scene had under another name, or in a file of another name."""
+        missing = {
+            key: origin for key, origin in take_origins.load(context.scene()).items() if key not in self.book.takes
+        }
+        for origin in set(missing.values()):
+            earlier = TakeBook(self.book.folder, *origin)
+            for take in earlier.takes.values():
+                if take.id in missing:
+                    self.book.save(take, *earlier.recordings_of(take))

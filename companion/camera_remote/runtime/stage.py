@@ -46,6 +46,8 @@ class Stage:
         self.listeners: list[Callable[[Sample], None]] = []
         self._subject_point: tuple[float, ...] | None = None
         self._subject_stretch = 0
+        self._aim: tuple[float, ...] | None = None  # Where the target's own focus object is.
+        self._is_lift_due = False
         self._is_unseen = False
         self._is_writing = False
 
@@ -86,6 +88,7 @@ class Stage:
         self.hand_back(pose=True, optics=True)
         self.driver = Driver(camera_id, self.cameras.get(camera_id)) if camera_id else None
         self.is_following = False
+        self._follow_aim(Moment.ours(clocks.now()))
         self.raise_epoch()
 
     def raise_epoch(self) -> None:
@@ -110,6 +113,8 @@ class Stage:
     def adjust(self, channel: str, value: float, moment: Moment) -> None:
         self.target.adjust(channel, value)
         self._emit(channel, moment, (value,))
+        if self._aim and channel == "focusDistanceM":
+            self._follow_aim(moment)
         self._touch(shows=channel == "lensMm")
 
     def subject_distance(self) -> float | None:
@@ -126,8 +131,9 @@ class Stage:
         if self._subject_point is None:
             self.subject = None
         self.is_following = follow and self.subject is not None
-        self._send(self._subject_sample(moment))
         self._refocus()
+        self._follow_aim(moment)
+        self._send(self._subject_sample(moment))
 
     def seeds(self, moment: Moment) -> list[Sample]:
         """Every track's value now."""
@@ -143,6 +149,8 @@ class Stage:
 
     def catch_up(self, moment: Moment | None = None, *, is_ours: bool = False) -> None:
         """Takes on what the desk or animation changed. A move at the desk raises the epoch; animation never does."""
+        if self._is_lift_due and not context.is_rendering():
+            self.hand_back(pose=False, optics=False)
         if not self._is_unseen:
             return
         self._is_unseen = False
@@ -155,20 +163,22 @@ class Stage:
             if "pose" in changed and not is_animation:
                 self.raise_epoch()
             self._emit_channels(changed, moment)
+            self._follow_aim(moment)
         if self.subject:
             self._follow_subject(self.subject, moment)
         self._touch(shows=False)
 
     def show_frame(self, frame: int, moment: Moment | None = None) -> None:
-        if frame != context.scene().frame_current:
+        if frame != context.scene().frame_current and not context.is_rendering():
             self.write()
             context.scene().frame_set(frame)
             self.needs_redraw = self._is_unseen = True
             self.catch_up(moment, is_ours=True)
+            self.write()  # The camera's own keys may have overwritten the phone's optics.
 
     def write(self) -> None:
         """Brings the camera object up to the shot."""
-        if not (self.driver and self.driver.is_ahead):
+        if not (self.driver and self.driver.is_ahead) or context.is_rendering():
             return
         context.depsgraph()  # An edit that waits there must not pass for ours.
         self.catch_up()
@@ -185,16 +195,19 @@ class Stage:
                 context.depsgraph()
 
     def hand_back(self, *, pose: bool, optics: bool) -> None:
+        self._is_lift_due = context.is_rendering()
+        self.write()
         if self.driver:
-            self.write()
             self.driver.forget(pose=pose, optics=optics)
+        if not self._is_lift_due:
             self.lift()
             self.write()
             self._is_unseen = True
             self.catch_up(is_ours=True)
 
     def push_undo(self, message: str) -> None:
-        self.lift()
+        if not context.is_rendering():
+            self.lift()
         context.push_undo(message)
         self.write()
 
@@ -228,9 +241,18 @@ class Stage:
             self._send(self._subject_sample(moment))
             self._refocus()
 
+    def _follow_aim(self, moment: Moment) -> None:
+        """A focus object is keyed as a subject is, so that its rack is exact however seldom the camera is written."""
+        camera = self.cameras.find(self.target_id)
+        before, self._aim = self._aim, camera and self.target.aim(camera)
+        if before or self._aim:
+            self._send(self._subject_sample(moment))
+
     def _subject_sample(self, moment: Moment) -> Sample:
         if self.is_following and self._subject_point:
             return "subject", moment, self._subject_stretch, self._subject_point
+        if self._aim:
+            return "subject", moment, self._subject_stretch, self._aim
         return "subject", moment, NOT_FOLLOWING, (0.0, 0.0, 0.0)
 
     def _refocus(self) -> None:

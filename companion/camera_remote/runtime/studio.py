@@ -109,7 +109,8 @@ class Studio:
 
     def after_save(self) -> None:
         self.stage.write()
-        self.library.follow_renames()
+        if context.scene().as_pointer() == self._scene_address:  # Else it is another scene, not a new name.
+            self.library.follow_renames()
 
     def after_undo(self) -> None:
         self.stage.after_undo(keep_shot=self.recorder.running is not None)
@@ -134,6 +135,7 @@ class Studio:
         self.recorder.finish_now("companionStopped", context.scene())
         self.transport.end_review()
         self.stage.hand_back(pose=True, optics=True)
+        self.stage.lift()  # Even under a render: there is no later.
 
     def _switch_scene(self) -> None:
         name = self.library.book.identity[1]

@@ -2,10 +2,9 @@ from __future__ import annotations
 
 from typing import NamedTuple
 
-import bpy
-
 from ..core import clocks
 from ..core.clocks import Moment
+from ..core.errors import Refusal
 from ..scene import context, playback
 from ..scene.playback import Playback
 from .stage import Stage
@@ -49,6 +48,8 @@ class Transport:
             self._stage.show_frame(review.frame_before)
 
     def seek(self, frame: int) -> None:
+        if context.is_rendering():
+            raise Refusal("busy", "Blender is rendering")
         was_playing = self.is_playing and not self.review
         self.stop()
         self._stage.show_frame(frame)
@@ -56,8 +57,7 @@ class Transport:
             self.play(clocks.now())
 
     def advance(self, now: float) -> None:
-        # Changing the frame under a running render can crash Blender.
-        if self.playback and not bpy.app.is_job_running("RENDER") and (due := self.playback.advance(now)):
+        if self.playback and not context.is_rendering() and (due := self.playback.advance(now)):
             if self.playback.is_finished:
                 self.stop()
             else:

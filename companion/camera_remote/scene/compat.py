@@ -17,6 +17,13 @@ def new_fcurve(owner: Any, data_path: str, index: int) -> Any:
     return action.fcurves.new(data_path, index=index)
 
 
+def fcurves_of(action: Any) -> Any:
+    if bpy.app.version < (4, 4):
+        return action.fcurves
+    bags = (bag for layer in action.layers for strip in layer.strips for bag in strip.channelbags)
+    return [curve for bag in bags for curve in bag.fcurves]
+
+
 def strips_of(editor: Any) -> Any:
     return editor.strips if bpy.app.version >= (4, 4) else editor.sequences
 

@@ -35,9 +35,17 @@ def depsgraph() -> Any:
     return layer.depsgraph
 
 
+def is_rendering() -> bool:
+    """A render reads the scene from another thread, so changing the scene meanwhile can crash Blender."""
+    return bool(bpy.app.is_job_running("RENDER"))
+
+
 def push_undo(message: str) -> None:
-    with in_window():
-        bpy.ops.ed.undo_push(message=message)
+    """In Edit Mode and the like a step would hold only that mode's data. Leaving the mode makes a whole one."""
+    active = window().view_layer.objects.active
+    if active is None or active.mode in ("OBJECT", "POSE"):
+        with in_window():
+            bpy.ops.ed.undo_push(message=message)
 
 
 def metres_per_unit(of_scene: Any = None) -> float:

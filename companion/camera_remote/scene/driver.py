@@ -3,8 +3,8 @@ from __future__ import annotations
 from typing import Any
 
 from ..core.pose import Pose
-from . import context, overrides
-from .shot import Shot, read_shot, write_optics, write_pose
+from . import context, lens_override, overrides
+from .shot import DATA_PATHS, Shot, focus_point, read_shot, write_optics, write_pose
 
 
 class Driver:
@@ -39,6 +39,7 @@ class Driver:
 
     def forget(self, *, pose: bool, optics: bool) -> None:
         self._driven = {name for name in self._driven if not (pose if name == "pose" else optics)}
+        self._unwritten &= self._driven
 
     def write(self, camera: Any) -> list[str]:
         """Returns the optics that changed as a result, such as the distance to a focus object."""
@@ -46,15 +47,32 @@ class Driver:
         if "pose" in written:
             write_pose(camera, self.shot.pose)
         if written - {"pose"}:
-            write_optics(camera, self.shot.optics, blur=self.blurs)
+            optics = {name: value for name, value in self.shot.optics.items() if name in written}
+            write_optics(camera, optics, blur=self.blurs)
         return self._adopt(read_shot(camera, context.depsgraph()), written)
 
     def observe(self, camera: Any) -> list[str]:
         """Takes on what the desk or animation did to the camera, and returns the channels that changed."""
-        if "pose" in self._driven and overrides.is_rigged(camera) and not overrides.helper_of(camera):
+        if "pose" in self._driven and overrides.is_rigged(camera) and not overrides.is_overridden(camera):
             self._unwritten.add("pose")  # Rigged and not overridden: the phone's pose still rules.
-            return self._adopt(read_shot(camera, context.depsgraph()), {"pose"})
-        return self._adopt(read_shot(camera, context.depsgraph()), set())
+            return self._adopt(read_shot(camera, context.depsgraph()), {"pose", *self._outranked(camera)})
+        return self._adopt(read_shot(camera, context.depsgraph()), self._outranked(camera))
+
+    def aim(self, camera: Any) -> tuple[float, ...] | None:
+        """The point in the scene that the camera's own focus object keeps sharp, until the phone pulls focus."""
+        target = camera.data.dof.focus_object
+        if not target or target.parent == camera or "focusDistanceM" in self._driven:
+            return None
+        return focus_point(camera.evaluated_get(context.depsgraph()))
+
+    def _outranked(self, camera: Any) -> set[str]:
+        """The phone's optics that the camera's own keys have just overwritten. They are due to be written again."""
+        if not lens_override.is_animated(camera.data):
+            return set()
+        seen = read_shot(camera, context.depsgraph()).optics
+        keyed = {name for name in self._driven - {"pose"} if lens_override.is_keyed(camera.data, DATA_PATHS[name])}
+        self._unwritten |= {name for name in keyed if seen[name] != context.tidy(self.shot.optics[name])}
+        return keyed
 
     def _mark(self, channel: str) -> None:
         self._driven.add(channel)

@@ -10,14 +10,21 @@ from typing import Any
 
 import bpy
 
+from . import lens_override
+
 OVERRIDE = "Camera Remote Override"
 HELPER_MARK = "camera_remote_helper"
-OWN_DATA = "camera_remote_own_data"
+PRESENCE = "camera_remote_presence"
+PINS = ("LIMIT_ROTATION", "LIMIT_SCALE", "LIMIT_LOCATION")
 
 
-def _is_animated(block: Any) -> bool:
-    animation = block.animation_data
-    return bool(animation and (animation.action or animation.drivers or animation.nla_tracks))
+def register() -> None:
+    """A property that is 1 on every object and stored on none. Without the add-on, a driver reads 0 from it."""
+    setattr(bpy.types.Object, PRESENCE, bpy.props.FloatProperty(default=1, options={"HIDDEN"}))
+
+
+def unregister() -> None:
+    delattr(bpy.types.Object, PRESENCE)
 
 
 def is_rigged(camera: Any) -> bool:
@@ -26,7 +33,7 @@ def is_rigged(camera: Any) -> bool:
         any(camera.delta_location) or any(camera.delta_rotation_euler) or camera.delta_rotation_quaternion.w < 1
     )
     is_odd = has_deltas or min(*camera.scale, *camera.delta_scale) <= 0 or camera.rotation_mode == "AXIS_ANGLE"
-    return bool(camera.parent or camera.constraints or is_odd or _is_animated(camera))
+    return bool(camera.parent or camera.constraints or is_odd or lens_override.is_animated(camera))
 
 
 def helper_of(camera: Any) -> Any:
@@ -34,53 +41,79 @@ def helper_of(camera: Any) -> Any:
     return constraint and constraint.target
 
 
-def movable(camera: Any) -> Any:
-    """The object whose location and rotation put the camera exactly there in the world.
+def is_overridden(camera: Any) -> bool:
+    return bool(helper_of(camera) or f"{OVERRIDE} {PINS[0]}" in camera.constraints)
 
-    None for a rigged camera that is linked from another file, which may not point at a local helper. The viewfinder
-    and the take follow the phone all the same.
-    """
+
+def place(camera: Any, matrix: Any) -> None:
+    """Puts the camera exactly there in the world."""
     if not is_rigged(camera):
-        return camera
-    if helper := helper_of(camera):
-        return helper
-    if camera.library:
-        return None
-    # In no collection, the helper is neither seen nor saved.
-    helper = bpy.data.objects.new(OVERRIDE, None)
-    helper[HELPER_MARK] = True
-    helper.rotation_mode = "QUATERNION"
-    constraint = camera.constraints.get(OVERRIDE) or camera.constraints.new("COPY_TRANSFORMS")
-    constraint.name = OVERRIDE
-    constraint.target = helper
-    return helper
-
-
-def adjustable(camera: Any) -> Any:
-    """Camera data whose lens and focus are what is written to it: the camera's own, or a plain stand-in."""
-    own = camera.data
-    if own.library or own.dof.focus_object or _is_animated(own):
-        stand_in = own.copy()
-        stand_in.animation_data_clear()
-        stand_in.dof.focus_object = None
-        stand_in[OWN_DATA] = own
-        camera.data = stand_in
-    return camera.data
+        _move(camera, matrix)
+    elif camera.library:
+        _pin(camera, matrix)
+    else:
+        _move(helper_of(camera) or _add_helper(camera), matrix)
 
 
 def restore_all() -> bool:
     """Returns whether there was anything to restore. Looks at every object, so it is not for each tick."""
-    leftovers = {data for data in bpy.data.cameras if data.get(OWN_DATA)}
-    found = False
+    found = lens_override.restore_all()
+    helpers = []
     for item in bpy.data.objects:
         if item.type == "CAMERA":
-            if constraint := item.constraints.get(OVERRIDE):
-                item.constraints.remove(constraint)
+            for constraint in [each for each in item.constraints if each.name.startswith(OVERRIDE)]:
+                _remove(item, constraint)
                 found = True
-            if item.data in leftovers:
-                item.data = item.data[OWN_DATA]
         elif item.type == "EMPTY" and HELPER_MARK in item:
-            leftovers.add(item)
-    if leftovers:
-        bpy.data.batch_remove(leftovers)
-    return found or bool(leftovers)
+            helpers.append(item)
+    if helpers:
+        bpy.data.batch_remove(helpers)
+    return found or bool(helpers)
+
+
+def _move(item: Any, matrix: Any) -> None:
+    item.location = matrix.translation
+    if item.rotation_mode == "QUATERNION":
+        item.rotation_quaternion = matrix.to_quaternion()
+    else:
+        item.rotation_euler = matrix.to_euler(item.rotation_mode, item.rotation_euler)
+
+
+def _constraint(camera: Any, kind: str, name: str) -> Any:
+    if name not in camera.constraints:
+        camera.constraints.new(kind).name = name
+    return camera.constraints[name]
+
+
+def _add_helper(camera: Any) -> Any:
+    helper = bpy.data.objects.new(OVERRIDE, None)  # In no collection, it is not seen.
+    helper[HELPER_MARK] = True
+    helper.rotation_mode = "QUATERNION"
+    constraint = _constraint(camera, "COPY_TRANSFORMS", OVERRIDE)
+    constraint.target = helper
+
+    # No handler runs before an auto-save. This makes the constraint inert in one that is opened without the add-on.
+    constraint.driver_remove("influence")
+    driver = constraint.driver_add("influence").driver
+    driver.type = "SUM"
+    source = driver.variables.new().targets[0]
+    source.id, source.data_path = helper, PRESENCE
+    return helper
+
+
+def _pin(camera: Any, matrix: Any) -> None:
+    """A linked camera may not point at a local helper, so limits with no play hold it. Blender never saves them."""
+    for kind, values in zip(PINS, (matrix.to_euler("XYZ"), (1, 1, 1), matrix.translation), strict=True):
+        limit = _constraint(camera, kind, f"{OVERRIDE} {kind}")
+        if kind == "LIMIT_ROTATION":
+            limit.euler_order = "XYZ"
+        for axis, value in zip("xyz", values, strict=True):
+            for bound in ("min", "max"):
+                setattr(limit, f"use_limit_{axis}" if kind == "LIMIT_ROTATION" else f"use_{bound}_{axis}", True)
+                setattr(limit, f"{bound}_{axis}", value)
+
+
+def _remove(camera: Any, constraint: Any) -> None:
+    if constraint.driver_remove("influence") and not lens_override.is_animated(camera):
+        camera.animation_data_clear()
+    camera.constraints.remove(constraint)

@@ -5,9 +5,10 @@ from __future__ import annotations
 from typing import Any, NamedTuple
 
 from ..core.pose import Pose, depth_of
-from . import context, overrides
+from . import context, lens_override, overrides
 
 PROJECTIONS = {"PERSP": "perspective", "ORTHO": "orthographic"}
+DATA_PATHS = {"lensMm": "lens", "fStop": "dof.aperture_fstop", "focusDistanceM": lens_override.FOCUS}
 
 
 class Shot(NamedTuple):
@@ -29,34 +30,33 @@ def read_shot(camera: Any, depsgraph: Any) -> Shot:
 
     dof = evaluated.data.dof
     focus = dof.focus_distance * context.metres_per_unit()
-    if dof.focus_object:
-        matrix = dof.focus_object.matrix_world
-        if bone := dof.focus_object.pose and dof.focus_object.pose.bones.get(dof.focus_subtarget):
-            matrix = matrix @ bone.matrix
-        focus = abs(depth_of(context.pose_of(matrix).position, pose.row()))
+    if point := focus_point(evaluated):
+        focus = abs(depth_of(point, pose.row()))
     optics = {"lensMm": evaluated.data.lens, "fStop": dof.aperture_fstop, "focusDistanceM": focus}
     return Shot(pose, {name: context.tidy(value) for name, value in optics.items()})
 
 
+def focus_point(evaluated: Any) -> tuple[float, ...] | None:
+    """Where the camera's focus object is, if it has one."""
+    dof = evaluated.data.dof
+    if not dof.focus_object:
+        return None
+    matrix = dof.focus_object.matrix_world
+    if bone := dof.focus_object.pose and dof.focus_object.pose.bones.get(dof.focus_subtarget):
+        matrix = matrix @ bone.matrix
+    return context.pose_of(matrix).position
+
+
 def write_pose(camera: Any, pose: Pose) -> None:
-    item = overrides.movable(camera)
-    if item is None:
-        return
-    matrix = context.matrix_of(pose)
-    item.location = matrix.translation
-    if item.rotation_mode == "QUATERNION":
-        item.rotation_quaternion = matrix.to_quaternion()
-    else:
-        item.rotation_euler = matrix.to_euler(item.rotation_mode, item.rotation_euler)
+    overrides.place(camera, context.matrix_of(pose))
 
 
 def write_optics(camera: Any, optics: dict[str, float], *, blur: bool) -> None:
-    data = overrides.adjustable(camera)
-    data.lens = optics["lensMm"]
-    data.dof.aperture_fstop = optics["fStop"]
-    data.dof.focus_distance = optics["focusDistanceM"] / context.metres_per_unit()
-    if blur:
-        data.dof.use_dof = True
+    """Channels that are left out keep following the camera's own keys and focus object."""
+    values = {DATA_PATHS[channel]: value for channel, value in optics.items()}
+    if lens_override.FOCUS in values:
+        values[lens_override.FOCUS] /= context.metres_per_unit()
+    lens_override.write(camera.data, {**values, "dof.use_dof": True} if blur else values)
 
 
 def view_of(camera: Any, shot: Shot, depsgraph: Any) -> View:

@@ -98,7 +98,8 @@ class CAMERA_REMOTE_OT_use_take(_WhileStarted, bpy.types.Operator):
 
     def act(self, companion: Companion) -> None:
         companion.studio.recorder.refuse_during_take()
-        companion.studio.library.use(self.take_id)
+        if cut := companion.studio.library.use(self.take_id):
+            self.report({"WARNING"}, f"The take's first {cut} frames lie before frame 0, where no render can start")
 
 
 class CAMERA_REMOTE_OT_rebuild_take(_WhileStarted, bpy.types.Operator):

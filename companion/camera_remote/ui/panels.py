@@ -47,7 +47,7 @@ class CAMERA_REMOTE_PT_connection(_InSidebar, bpy.types.Panel):
             column.label(text=f"Address  {host}:{pairing.port}")
         column.label(text=f"Code  {pairing.code[:4]}-{pairing.code[4:]}")
         if pairing.hosts == [LOOPBACK]:
-            column.label(text="Only this computer can connect.", icon="INFO")
+            column.label(text="This computer only", icon="INFO")
 
     def _draw_crew(self, companion: Companion) -> None:
         box, roles = self.layout.box(), companion.studio.roles
@@ -93,16 +93,18 @@ class CAMERA_REMOTE_PT_takes(_InSidebar, bpy.types.Panel):
             self.layout.label(text=f"{len(takes) - LISTED_TAKES} older takes are in the app")
 
     def _draw_take(self, studio: Studio, take: Take) -> None:
-        row = self.layout.split(factor=0.5)
+        column = self.layout.column(align=True)  # Side by side, they do not fit the sidebar's default width.
         has_failed = any(each.mac_state == "failed" for each in studio.library.book.recordings_of(take))
         minutes, seconds = divmod(round(take.duration_s), 60)
-        row.label(text=f"T{take.index:03d}  {minutes}:{seconds:02d}", icon="ERROR" if has_failed else "FILE_MOVIE")
+        column.label(text=f"T{take.index:03d}  {minutes}:{seconds:02d}", icon="ERROR" if has_failed else "FILE_MOVIE")
         if take.phase != "ended":
-            row.label(text="Recording" if take.phase == "recording" else "Saving")
+            column.label(text="Recording" if take.phase == "recording" else "Saving")
         elif take.id not in studio.stage.cameras.keyed:
-            row.operator("camera_remote.rebuild_take").take_id = take.id
+            column.operator("camera_remote.rebuild_take").take_id = take.id
         else:
-            row.operator("camera_remote.use_take", depress=take.id == studio.library.used_take_id()).take_id = take.id
+            column.operator(
+                "camera_remote.use_take", depress=take.id == studio.library.used_take_id()
+            ).take_id = take.id
 
 
 CLASSES = (CAMERA_REMOTE_PT_connection, CAMERA_REMOTE_PT_videos, CAMERA_REMOTE_PT_takes)

@@ -7,6 +7,7 @@ import bpy
 
 from ..core.settings import Settings
 from ..net.server import DEFAULT_PORT
+from ..preview.viewport import mend_views
 from ..runtime.companion import Companion
 from ..scene import context, overrides
 from ..scene.events import Handlers
@@ -28,11 +29,13 @@ class Service:
         return Settings(Path(bpy.utils.user_resource("DATAFILES", path="camera_remote")))
 
     def enable(self) -> None:
+        overrides.register()
         self._handlers.add()
 
     def disable(self) -> None:
         self._handlers.remove()
         self.stop()
+        overrides.unregister()
 
     def start(self, port: int = DEFAULT_PORT, *, lan: bool = True) -> None:
         self.stop()
@@ -56,6 +59,7 @@ class Service:
     def _after_load(self) -> None:
         self.picker_opened = False
         overrides.restore_all()
+        mend_views()
 
 
 def redraw_panel() -> None:
