@@ -3,10 +3,11 @@ import {mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync} from 'node:fs
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {after, before, test} from 'node:test';
+import {setTimeout as sleep} from 'node:timers/promises';
 import fc from 'fast-check';
 import {connectClient, openClient} from '../support/client.mjs';
 import {startCompanion} from '../support/companion.mjs';
-import {levelPose} from '../support/poses.mjs';
+import {assertNear, levelPose} from '../support/poses.mjs';
 import {assertRefused} from '../support/shoot.mjs';
 import {until} from '../support/until.mjs';
 import {anyCall, anyMutatedCall, assertUnharmed, CALLS, frameOf} from './messages.mjs';
@@ -80,6 +81,18 @@ test('numbers that JSON should not carry, and values of the wrong kind, never re
 
     assert.equal(phone.received('error').filter(({reason}) => reason === 'invalid').length, calls.length + 1);
     assert.deepEqual(await describeScene(), scene);
+});
+
+test('a STOP stamp that cannot be true keys the time that the take ran', async () => {
+    for (const t of [1e15, -1e15]) {
+        await phone.call('rec.start', {t: 0});
+        await sleep(200);
+
+        const take = await phone.finishTake({t});
+        const [first, last] = await blender.evaluate(`bpy.data.objects['${take.keyedCamera}'].animation_data.action.frame_range`);
+
+        assertNear(last - first + 1, take.durationS * 24, 1.01);
+    }
 });
 
 for (const [kind, anyMessage, numRuns] of [

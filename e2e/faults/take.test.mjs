@@ -1,15 +1,25 @@
 import assert from 'node:assert/strict';
-import {execFileSync, spawnSync} from 'node:child_process';
+import {spawnSync} from 'node:child_process';
 import {chmodSync, existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {test} from 'node:test';
+import {after, test} from 'node:test';
 import {assertNear} from '../support/poses.mjs';
 import {assertRefused, shareBlender} from '../support/shoot.mjs';
 import {until} from '../support/until.mjs';
 import {probeVideo} from '../support/video.mjs';
 import {assertWalkKeyed, encoderOf, needsSignals, OBEY_FILE_MODES, setLimit, startWalk} from './mishaps.mjs';
 
+// Mounted before Blender starts, since a sandboxed Blender sees no later mount.
+const disk = mkdtempSync(path.join(tmpdir(), 'camera-remote-test-'));
+const needsDisk = {skip: spawnSync('mount', ['-t', 'tmpfs', '-o', 'size=2m', 'tmpfs', disk]).status !== 0 && 'Mounting a small disk is not allowed here'};
+
 const blender = shareBlender({windowSize: [320, 240], previewSize: 64, setup: OBEY_FILE_MODES});
+
+after(() => {
+    spawnSync('umount', ['--lazy', disk]);
+    rmSync(disk, {recursive: true});
+});
 
 const SETTINGS = 'from camera_remote.ui.service import service\nservice.settings';
 
@@ -131,15 +141,9 @@ test('a REC whose second encoder cannot start leaves nothing behind', async () =
     assert.deepEqual([readdirSync(folder), phone.state.recordings], [['earlier.mp4'], []]);
 });
 
-test('a disk that fills stops the take while it can be saved, and one that is full at a stroke fails only the video', async (context) => {
-    const disk = mkdtempSync(path.join(blender.scratch, 'disk-'));
+test('a disk that fills stops the take in time, and one that is full at a stroke fails only the video', needsDisk, async (context) => {
     const filler = path.join(disk, 'filler');
 
-    if (spawnSync('mount', ['-t', 'tmpfs', '-o', 'size=2m', 'tmpfs', disk]).status !== 0) {
-        return context.skip('Mounting a small disk is not allowed here');
-    }
-
-    context.after(() => execFileSync('umount', ['--lazy', disk]));
     await setLimit(context, blender, 'FREE_DISK_BYTES', 1e6);
 
     const {phone} = await setUp(disk);

@@ -12,6 +12,7 @@ from ..preview.video import Video
 from .stage import Sample, Stage
 
 FLUSH_S = 0.5
+EARLY_STAMP_S = 1.0
 
 
 class LiveTake:
@@ -39,7 +40,10 @@ class LiveTake:
         return min(clocks.now(), self.stopped_at) - self._started_at
 
     def seconds_at(self, moment: Moment) -> float:
-        return min(max(moment.since(self.rec), 0.0), limits.TAKE_SECONDS)
+        """A stamp that cannot be true gives way to our clock: it would key no frame of the take, or hours of them."""
+        seconds = moment.since(self.rec)
+        is_credible = -EARLY_STAMP_S <= seconds <= self.elapsed + limits.STAMP_LEAD_SECONDS
+        return min(max(seconds, 0.0) if is_credible else self.elapsed, limits.TAKE_SECONDS)
 
     def hear(self, sample: Sample) -> None:
         track, moment, stretch, values = sample
