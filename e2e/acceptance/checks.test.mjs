@@ -7,10 +7,10 @@ import {OLD_COMPANION} from '../support/stand-in.mjs';
 import {operate} from '../support/steps.mjs';
 import {until} from '../support/until.mjs';
 import {probeVideo} from '../support/video.mjs';
-import {CAMERA_START, shareBlender, SMALL_SET} from './support/desk.mjs';
-import {assertNear, cameraReaches, distance} from './support/measure.mjs';
-import {assertAbsent, disabled, enabled, shareBrowser} from './support/operator.mjs';
-import {standInFor} from './support/servers.mjs';
+import {CAMERA_START, shareBlender, SMALL_SET} from '../support/screens/desk.mjs';
+import {assertNear, cameraReaches, distance} from '../support/screens/measure.mjs';
+import {assertAbsent, disabled, enabled, shareBrowser} from '../support/screens/operator.mjs';
+import {standInFor} from '../support/screens/servers.mjs';
 
 const HANGUL = /[가-힣]/;
 

@@ -2,8 +2,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {until} from '../support/until.mjs';
-import {assertAbsent, shareBrowser} from './support/operator.mjs';
-import {standInFor} from './support/servers.mjs';
+import {assertAbsent, shareBrowser} from '../support/screens/operator.mjs';
+import {standInFor} from '../support/screens/servers.mjs';
 
 const {launchApp, join} = shareBrowser();
 

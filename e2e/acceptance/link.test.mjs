@@ -4,10 +4,10 @@ import path from 'node:path';
 import {test} from 'node:test';
 import {until} from '../support/until.mjs';
 import {probeVideo} from '../support/video.mjs';
-import {shareBlender} from './support/desk.mjs';
-import {assertNear, cameraReaches} from './support/measure.mjs';
-import {disabled, enabled, shareBrowser} from './support/operator.mjs';
-import {relayFor, standInFor} from './support/servers.mjs';
+import {shareBlender} from '../support/screens/desk.mjs';
+import {assertNear, cameraReaches} from '../support/screens/measure.mjs';
+import {disabled, enabled, shareBrowser} from '../support/screens/operator.mjs';
+import {relayFor, standInFor} from '../support/screens/servers.mjs';
 
 const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 8000];
 

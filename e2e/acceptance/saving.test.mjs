@@ -5,9 +5,9 @@ import path from 'node:path';
 import {test} from 'node:test';
 import {until} from '../support/until.mjs';
 import {probeVideo} from '../support/video.mjs';
-import {shareBlender} from './support/desk.mjs';
-import {assertAbsent, disabled, enabled, shareBrowser} from './support/operator.mjs';
-import {standInFor} from './support/servers.mjs';
+import {shareBlender} from '../support/screens/desk.mjs';
+import {assertAbsent, disabled, enabled, shareBrowser} from '../support/screens/operator.mjs';
+import {standInFor} from '../support/screens/servers.mjs';
 
 const FIRST_VIDEO = {fileName: 'set_Main_T001.mp4'};
 

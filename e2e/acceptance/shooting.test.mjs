@@ -2,9 +2,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {until} from '../support/until.mjs';
-import {CAMERA_START, shareBlender, SMALL_SET} from './support/desk.mjs';
-import {assertNear, cameraReaches, cruisingSpeed, distance} from './support/measure.mjs';
-import {assertAbsent, disabled, enabled, shareBrowser} from './support/operator.mjs';
+import {CAMERA_START, shareBlender, SMALL_SET} from '../support/screens/desk.mjs';
+import {assertNear, cameraReaches, cruisingSpeed, distance} from '../support/screens/measure.mjs';
+import {assertAbsent, disabled, enabled, shareBrowser} from '../support/screens/operator.mjs';
 
 const openDesk = shareBlender();
 const {launchApp, join} = shareBrowser();

@@ -4,13 +4,10 @@ import {test} from 'node:test';
 import {parseTrace} from '../../simulator/Trace.mjs';
 import {dataPath, needsData} from '../support/data.mjs';
 import {until} from '../support/until.mjs';
-import {degreesApart, isSamePose, metresApart, shareBlender} from './shoot.mjs';
+import {degreesApart, metresApart, onFactoryScene} from './shoot.mjs';
 
 // Blender's factory camera: it looks down 26°.
-const blender = shareBlender({
-    setup: 'bpy.context.scene.camera["home"] = [list(row) for row in bpy.context.scene.camera.matrix_world]',
-    reset: 'bpy.context.scene.camera.matrix_world = mathutils.Matrix([list(row) for row in bpy.context.scene.camera["home"]])',
-});
+const blender = onFactoryScene();
 
 // AR frames then come only when a test sends them, so each anchor is a known sample.
 const STEPWISE = {hardware: {feedsAtRest: false}};
@@ -21,17 +18,17 @@ const attitude = () =>
         {"rollDeg": math.degrees(math.asin(right.z)), "tiltDeg": math.degrees(math.asin(-back.z))}
     `);
 
-const isTracking = ({app, page}) => page.getByLabel(`${app.t('readouts.tracking')}: ${app.t('readouts.quality.normal')}`).waitFor();
+const isTracking = (app) => app.page.getByLabel(`${app.t('readouts.tracking')}: ${app.t('readouts.quality.normal')}`).waitFor();
 
-const begin = async (t, {matchPhone = true, ...options} = {}) => {
-    const crew = await blender.direct(t, options);
+const begin = async ({matchPhone = true, ...options} = {}) => {
+    const app = await blender.direct(options);
 
-    await crew.phone.waitFor(({isTracking: isOn}) => isOn);
-    await crew.phone.walk({seconds: 0.1});
-    await isTracking(crew);
-    await crew.app.start({matchPhone});
+    await app.phone.waitFor(({isTracking: isOn}) => isOn);
+    await app.phone.walk({seconds: 0.1});
+    await isTracking(app);
+    await app.start({matchPhone});
 
-    return crew;
+    return app;
 };
 
 // Blender's own matrices work the formula out from the file's raw lines, sharing no code with the app or the simulator.
@@ -52,7 +49,8 @@ test('a real walk moves the scene camera by the DOP formula, within 1 mm and 0.0
     const text = readFileSync(dataPath('traces', 'arkit_walk.txt'), 'utf8');
     const lines = text.split(/\r?\n/).filter((line) => line.trim() && !line.startsWith('#'));
     const samples = parseTrace(text);
-    const {phone, app} = await blender.direct(t, STEPWISE);
+    const app = await blender.direct(STEPWISE);
+    const {phone} = app;
     const held = await blender.camera();
 
     await phone.waitFor(({isTracking: isOn}) => isOn);
@@ -63,7 +61,7 @@ test('a real walk moves the scene camera by the DOP formula, within 1 mm and 0.0
         fed = samples.length - (await phone.stepTrace(400));
 
         const expected = await formulaFromTrace(held, lines[0], lines[fed - 1]);
-        const actual = await blender.cameraWhere((camera) => isSamePose(camera, expected));
+        const actual = await blender.cameraWhere((camera) => metresApart(camera, expected) < 0.001 && degreesApart(camera, expected) < 0.01);
 
         t.diagnostic(`sample ${fed}: ${(metresApart(actual, expected) * 1000).toFixed(4)} mm, ${degreesApart(actual, expected).toFixed(5)}°`);
     }
@@ -71,20 +69,21 @@ test('a real walk moves the scene camera by the DOP formula, within 1 mm and 0.0
     assert.ok(metresApart(await blender.camera(), held) > 0.1);
 });
 
-test('Match phone levels a camera that looked down, so a level walk keeps its height', async (t) => {
-    const start = await blender.evaluate('[row[3] for row in bpy.context.scene.camera["home"]][:3]');
-    const {phone} = await begin(t, STEPWISE);
+test('Match phone levels a camera that looked down, so a level walk keeps its height', async () => {
+    const start = await blender.camera();
+    const {phone} = await begin(STEPWISE);
 
     await phone.walk({forward: 1});
 
-    const camera = await blender.cameraWhere((state) => Math.abs(metresApart(state, {position: start}) - 1) < 0.001);
+    const camera = await blender.cameraWhere((state) => Math.abs(metresApart(state, start) - 1) < 0.001);
 
-    assert.ok(Math.abs(camera.position[2] - start[2]) < 0.001);
+    assert.ok(Math.abs(camera.position[2] - start.position[2]) < 0.001);
     assert.ok(Math.abs((await attitude()).tiltDeg) < 0.01);
 });
 
-test('Keep framing on a tilted camera offers Level, which keeps the height, and Straighten undoes a rolled horizon', async (t) => {
-    const {phone, app} = await begin(t, {matchPhone: false});
+test('Keep framing on a tilted camera offers Level, which keeps the height, and Straighten undoes a rolled horizon', async () => {
+    const app = await begin({matchPhone: false});
+    const {phone} = app;
 
     await phone.walk({panDeg: 45});
     await until(async () => Math.abs((await attitude()).rollDeg) > 15);
@@ -102,9 +101,9 @@ test('Keep framing on a tilted camera offers Level, which keeps the height, and 
     assert.ok(Math.abs((await attitude()).rollDeg) < 0.01);
 });
 
-test('no interruption moves the camera, and it follows again after each', async (t) => {
-    const crew = await begin(t, STEPWISE);
-    const {phone, app} = crew;
+test('no interruption moves the camera, and it follows again after each', async () => {
+    const app = await begin(STEPWISE);
+    const {phone} = app;
 
     const wander = () => phone.walk({right: 0.5, panDeg: 20, seconds: 0.3});
 
@@ -140,7 +139,7 @@ test('no interruption moves the camera, and it follows again after each', async 
     // Every step goes the same way in the scene, so the distance from the start shows any jump along the way.
     const step = async () => {
         await phone.walk({seconds: 0.1});
-        await isTracking(crew);
+        await isTracking(app);
         await phone.walk({forward: 0.2});
         walked += 0.2;
 
@@ -155,15 +154,16 @@ test('no interruption moves the camera, and it follows again after each', async 
     }
 });
 
-test('the motion scale and a lock are set in Settings, and remembered', async (t) => {
-    const {phone, page, app} = await blender.direct(t, STEPWISE);
+test('the motion scale and a lock are set in Settings, and remembered', async () => {
+    const app = await blender.direct(STEPWISE);
+    const {phone, page} = app;
 
     await app.open('settings.title');
     await page.getByRole('switch', {name: app.t('settings.lockHeight')}).tap();
     await phone.drag(page.getByRole('slider', {name: app.t('settings.scaleHorizontal')}), 350, 0, {x: 0.05});
     await page.waitForFunction(() => JSON.parse(localStorage.settings).scaleHorizontal === 100);
     await page.reload();
-    await phone.set({qrText: blender.companion().qrText});
+    await phone.set({qrText: blender.desk.qrText});
     await app.start();
 
     const start = await blender.camera();
@@ -175,10 +175,10 @@ test('the motion scale and a lock are set in Settings, and remembered', async (t
     assert.ok(Math.abs(camera.position[2] - start.position[2]) < 0.001);
 });
 
-test('REC, focus and Pause work while both sticks are held', async (t) => {
-    const {phone, page, app} = await begin(t, {settings: {sticksInDop: true}});
+test('REC, focus and Pause work while both sticks are held', async () => {
+    const app = await begin({settings: {sticksInDop: true}});
+    const {phone, slider} = app;
     const start = await blender.camera();
-    const slider = (key) => page.getByRole('slider', {name: app.t(key), exact: true});
     const thumbs = [await phone.press(slider('sticks.travel')), await phone.press(slider('sticks.turn'))];
 
     await thumbs[0].moveBy(0, -40);
@@ -202,9 +202,10 @@ for (const [hardware, message] of [
     [{arSupported: false}, 'prompts.noAr'],
     [{camera: 'blocked'}, 'prompts.cameraDenied'],
 ]) {
-    test(`a phone with ${JSON.stringify(hardware)} is told why DOP cannot track`, async (t) => {
-        const {phone, page, app} = await blender.join(t, {hardware});
-        const {host, port, token} = blender.companion();
+    test(`a phone with ${JSON.stringify(hardware)} is told why DOP cannot track`, async () => {
+        const app = await blender.launchApp({hardware});
+        const {phone, page} = app;
+        const {host, port, token} = blender.desk;
 
         await page.getByLabel(app.t('connect.host')).fill(`${host}:${port}`);
         await page.getByLabel(app.t('connect.code'), {exact: true}).fill(token);

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {DEVICES} from '../support/phone.mjs';
-import {shareBlender} from './shoot.mjs';
+import {onFactoryScene} from './shoot.mjs';
 
-const blender = shareBlender({setup: 'bpy.context.scene.camera.name = "Steadicam on the north platform"'});
+const blender = onFactoryScene('bpy.context.scene.camera.name = "Steadicam on the north platform"');
 
 const MENU_SCREENS = ['cameras', 'takes', 'robot', 'terrain', 'folder', 'settings', 'help'];
 
@@ -41,10 +41,11 @@ const CASES = [
 ];
 
 for (const {device, language, resolution} of CASES) {
-    test(`every control is named, large enough and clear of the others: ${device}, ${language}, a ${resolution.join('×')} scene`, async (t) => {
+    test(`every control is named, large enough and clear of the others: ${device}, ${language}, a ${resolution.join('×')} scene`, async () => {
         await blender.evaluate(`bpy.context.scene.render.resolution_x, bpy.context.scene.render.resolution_y = ${resolution}`);
 
-        const {phone, page, app} = await blender.join(t, {...DEVICES[device], settings: {language, sticksInDop: true}});
+        const app = await blender.launchApp({...DEVICES[device], settings: {language, sticksInDop: true}});
+        const {phone, page} = app;
         const faults = {};
 
         const inspect = async (name) => {
@@ -55,7 +56,7 @@ for (const {device, language, resolution} of CASES) {
 
         await app.button('connect.connect').waitFor();
         await inspect('connect');
-        await app.connect(blender.companion());
+        await app.connect(blender.desk);
         await inspect('roles');
         await app.chooseRole('director');
         await app.button('prompts.matchPhone').waitFor();

@@ -2,46 +2,27 @@ import assert from 'node:assert/strict';
 import {writeFileSync} from 'node:fs';
 import {test} from 'node:test';
 import {until} from '../support/until.mjs';
-import {metresApart, shareBlender} from './shoot.mjs';
+import {metresApart, onFactoryScene} from './shoot.mjs';
 
 // The camera stands 6 m from the factory cube's near face, with nothing else in view.
-const blender = shareBlender({
-    reset: `
-        scene, camera = bpy.context.scene, bpy.data.objects["Camera"]
-        scene.camera, scene.frame_start, scene.frame_end = camera, 1, 2000
-        scene.frame_set(1)
-        scene.render.resolution_x, scene.render.resolution_y = 1920, 1080
-        bpy.data.objects["Cube"].location = (0, 0, 0)
-        camera.location, camera.rotation_euler = (0, -7, 0), (math.pi / 2, 0, 0)
-        camera.data.lens, camera.data.dof.aperture_fstop, camera.data.dof.focus_distance, camera.data.dof.use_dof = 50, 2.8, 10, False
-    `,
-});
+const blender = onFactoryScene(`
+    bpy.context.scene.frame_end, camera = 2000, bpy.context.scene.camera
+    camera.location, camera.rotation_euler = (0, -7, 0), (math.pi / 2, 0, 0)
+`);
 
 const cameraWith = (expected) => blender.cameraWhere((camera) => Object.entries(expected).every(([name, value]) => Math.abs(camera[name] - value) < 0.005));
 
-const controlsOf = ({page, app}) => ({
-    picture: page.getByRole('img', {name: app.t('shooting.viewfinder')}),
-    slider: (key) => page.getByRole('slider', {name: app.t(key), exact: true}),
-    toggle: (key) => page.getByRole('switch', {name: app.t(key), exact: true}),
-    setMark: (mark) => page.getByRole('button', {name: app.t('optics.setMark', {mark})}).tap(),
+const controlsOf = ({page, t}) => ({
+    picture: page.getByRole('img', {name: t('shooting.viewfinder')}),
+    toggle: (key) => page.getByRole('switch', {name: t(key), exact: true}),
+    setMark: (mark) => page.getByRole('button', {name: t('optics.setMark', {mark})}).tap(),
 });
 
 const newestTake = () => blender.evaluate('max(bpy.data.collections["Takes"].objects.keys())');
 
-const keysOf = (name, dataPath) =>
-    blender.evaluate(`
-        scene, taken, values = bpy.context.scene, bpy.data.objects[${JSON.stringify(name)}], {}
-        first, last = taken.animation_data.action.frame_range
-        for frame in range(round(first), round(last) + 1):
-            scene.frame_set(frame)
-            values[frame] = taken.${dataPath}
-        values
-    `);
-
-const saved = (phone) => phone.waitFor(({savedPhotos}) => savedPhotos.length === 1);
-
-test('typed optics reach the scene camera, with depth of field on for the render', async (t) => {
-    const {page, app} = await blender.direct(t);
+test('typed optics reach the scene camera, with depth of field on for the render', async () => {
+    const app = await blender.direct();
+    const {page} = app;
 
     await app.setOptics({lensMm: '35mm', fStop: 'f/5,6', focusDistanceM: '250 cm'});
     assert.equal((await cameraWith({lensMm: 35, fStop: 5.6, focusDistanceM: 2.5})).useDof, true);
@@ -54,13 +35,13 @@ test('typed optics reach the scene camera, with depth of field on for the render
     assert.equal((await blender.camera()).focusDistanceM, 2.5);
 });
 
-test('a scale streams while it is dragged and clicks at its detents, and a prime is one tap', async (t) => {
-    const crew = await blender.direct(t);
-    const {phone, page, app} = crew;
+test('a scale streams while it is dragged and clicks at its detents, and a prime is one tap', async () => {
+    const app = await blender.direct();
+    const {phone, page} = app;
 
     await app.openScale('optics.lensMm');
 
-    const finger = await phone.press(controlsOf(crew).slider('optics.lensMm'));
+    const finger = await phone.press(app.slider('optics.lensMm'));
 
     await finger.moveBy(120, 0);
     await blender.cameraWhere(({lensMm}) => lensMm > 85);
@@ -71,10 +52,10 @@ test('a scale streams while it is dragged and clicks at its detents, and a prime
     await cameraWith({lensMm: 24});
 });
 
-test('a tap focuses on the subject, says when it leaves the sharp zone, and can follow it', async (t) => {
-    const crew = await blender.direct(t);
-    const {phone, app} = crew;
-    const {picture, toggle} = controlsOf(crew);
+test('a tap focuses on the subject, says when it leaves the sharp zone, and can follow it', async () => {
+    const app = await blender.direct();
+    const {phone} = app;
+    const {picture, toggle} = controlsOf(app);
 
     await phone.waitFor(({picturesShown}) => picturesShown > 0);
     await phone.tap(picture, {x: 0.8});
@@ -95,10 +76,10 @@ test('a tap focuses on the subject, says when it leaves the sharp zone, and can 
     await app.text('optics.subjectSharp', {name: 'Cube'}).waitFor();
 });
 
-test('a rack between two marks is keyed, eased, over its set time', async (t) => {
-    const crew = await blender.direct(t, {settings: {rackSeconds: 1.5}});
-    const {phone, app} = crew;
-    const {setMark} = controlsOf(crew);
+test('a rack between two marks is keyed, eased, over its set time', async () => {
+    const app = await blender.direct({settings: {rackSeconds: 1.5}});
+    const {phone} = app;
+    const {setMark} = controlsOf(app);
 
     await setMark('B');
     await app.setOptics({focusDistanceM: 2});
@@ -110,9 +91,9 @@ test('a rack between two marks is keyed, eased, over its set time', async (t) =>
         await app.text('optics.rackTo', {mark: 'A'}).waitFor();
         await phone.walk({seconds: 0.2});
     });
-    await saved(phone);
+    await app.savedPhotos(1);
 
-    const distances = Object.values(await keysOf(await newestTake(), 'data.dof.focus_distance'));
+    const distances = (await blender.desk.keysOf(await newestTake())).map(({focusDistanceM}) => focusDistanceM);
     const moving = distances.filter((metres) => metres > 2 && metres < 10);
 
     assert.deepEqual([distances[0], distances.at(-1)], [2, 10]);
@@ -123,8 +104,9 @@ test('a rack between two marks is keyed, eased, over its set time', async (t) =>
     assert.ok(moving.length > 0 && moving.length <= 1.5 * 24 + 1, `${moving.length} frames are between the marks`);
 });
 
-test('a take starts at the scrubbed frame after the countdown, runs the scene, and can be watched and used', async (t) => {
-    const {phone, page, app} = await blender.direct(t, {settings: {countdown: true, playWithRec: true}});
+test('a take starts at the scrubbed frame after the countdown, runs the scene, and can be watched and used', async () => {
+    const app = await blender.direct({settings: {countdown: true, playWithRec: true}});
+    const {phone, page} = app;
     const frame = () => blender.evaluate('bpy.context.scene.frame_current');
 
     await app.start();
@@ -134,7 +116,7 @@ test('a take starts at the scrubbed frame after the countdown, runs the scene, a
         await phone.walk({right: 1});
         await until(async () => (await frame()) > 60);
     });
-    await saved(phone);
+    await app.savedPhotos(1);
     assert.deepEqual((await phone.read()).haptics, ['detent', 'detent', 'detent', 'recStart', 'recStop']);
 
     const name = await newestTake();
@@ -158,11 +140,12 @@ test('a take starts at the scrubbed frame after the countdown, runs the scene, a
     assert.deepEqual(await blender.evaluate('[bpy.context.scene.camera.name, bpy.context.scene.frame_start]'), [name, 40]);
 });
 
-test('a cancelled countdown records nothing', async (t) => {
-    const {phone, page, app} = await blender.direct(t, {settings: {countdown: true}});
+test('a cancelled countdown records nothing', async () => {
+    const app = await blender.direct({settings: {countdown: true}});
+    const {phone, page} = app;
 
     await page.clock.install();
-    await page.clock.pauseAt(Date.now() + 5000);
+    await app.pauseClock();
     await app.press('transport.rec');
     await page.getByRole('timer').waitFor();
     await page.clock.runFor(600);
@@ -175,10 +158,10 @@ test('a cancelled countdown records nothing', async (t) => {
     assert.ok(!(await phone.read()).haptics.includes('recStart'));
 });
 
-test('the picture fills the screen at the scene’s aspect and turns the phone with it, and guides follow the frame', async (t) => {
-    const crew = await blender.direct(t);
-    const {page, app} = crew;
-    const {picture, toggle} = controlsOf(crew);
+test('the picture fills the screen at the scene’s aspect and turns the phone with it, and guides follow the frame', async () => {
+    const app = await blender.direct();
+    const {page} = app;
+    const {picture, toggle} = controlsOf(app);
 
     const fills = (aspect) =>
         until(async () => {
@@ -203,23 +186,24 @@ test('the picture fills the screen at the scene’s aspect and turns the phone w
     assert.ok(Math.abs(thirds - (await picture.boundingBox()).height) < 1);
 });
 
-test('a frozen Blender is shown as busy with its picture marked, and then catches up', async (t) => {
-    const {phone, page, app} = await blender.direct(t);
-    const {scratch} = blender.companion();
+test('a frozen Blender is shown as busy with its picture marked, and then catches up', async () => {
+    const app = await blender.direct();
+    const {phone, page} = app;
+    const thaw = `${blender.desk.folder}.thaw`;
 
     await app.start();
     await phone.waitFor(({picturesShown}) => picturesShown > 0);
 
     const frozen = blender.evaluate(`
         import os, time
-        while not os.path.exists(${JSON.stringify(`${scratch}/thaw`)}):
+        while not os.path.exists(${JSON.stringify(thaw)}):
             time.sleep(0.02)
     `);
 
     await app.text('link.busy').waitFor();
     await phone.walk({up: 0.5});
     await app.text('readouts.stale').waitFor();
-    writeFileSync(`${scratch}/thaw`, '');
+    writeFileSync(thaw, '');
     await frozen;
     await app.text('readouts.stale').waitFor({state: 'hidden'});
     await blender.cameraWhere(({position}) => Math.abs(position[2] - 0.5) < 0.001);

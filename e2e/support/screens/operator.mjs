@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import {after, afterEach, before} from 'node:test';
-import {openPhone} from '../../support/phone.mjs';
-import {operate} from '../../support/steps.mjs';
-import {until} from '../../support/until.mjs';
+import {openPhone} from '../phone.mjs';
+import {operate} from '../steps.mjs';
+import {until} from '../until.mjs';
 
 const FULL_PUSH = 80;
 

@@ -3,8 +3,8 @@ import {existsSync, mkdtempSync, readdirSync, readFileSync, rmSync} from 'node:f
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {after, before} from 'node:test';
-import {startCompanion} from '../../support/companion.mjs';
-import {until} from '../../support/until.mjs';
+import {startCompanion} from '../companion.mjs';
+import {until} from '../until.mjs';
 
 const DESK = readFileSync(new URL('desk.py', import.meta.url), 'utf8');
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {until} from '../../support/until.mjs';
+import {until} from '../until.mjs';
 
 const MILLIMETRE = 0.001;
 

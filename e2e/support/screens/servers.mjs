@@ -1,5 +1,5 @@
-import {startRelay} from '../../support/relay.mjs';
-import {startStandIn} from '../../support/stand-in.mjs';
+import {startRelay} from '../relay.mjs';
+import {startStandIn} from '../stand-in.mjs';
 
 const forTest = (start) => async (test, argument) => {
     const server = await start(argument);
