@@ -7,7 +7,7 @@ from dataclasses import dataclass, field
 from typing import Any
 
 from ..core import clocks
-from ..core.pacing import PictureWindow, picture_size
+from ..core.pacing import DrawScale, PictureWindow, picture_size
 from ..scene import context
 from ..scene.shot import View
 from .child import Child
@@ -16,6 +16,8 @@ from .feed import Feed, Frame
 REMEMBERED_VIEWS = 128
 RESTART_AFTER_S = 2.0
 HUNG_AFTER_S = 30.0
+SHARPEN_AFTER_S = 0.3
+SMALLEST_DRAW = 320
 
 
 @dataclass
@@ -25,6 +27,11 @@ class Watcher:
     max_width: float
     window: PictureWindow = field(default_factory=PictureWindow)
     version: Any = None  # Of the last picture that it got.
+    shrunk_at: float | None = None  # When that picture was sent, if it was smaller than the phone asked for.
+
+    def wants_sharper(self, version: Any, now: float) -> bool:
+        """A camera that has come to rest gets one picture at full size."""
+        return self.version == version and self.shrunk_at is not None and now - self.shrunk_at > SHARPEN_AFTER_S
 
 
 class Viewfinder:
@@ -37,6 +44,7 @@ class Viewfinder:
         self._sequences = itertools.count(1)
         self._jobs: dict[int, tuple[Frame, list[Watcher]]] = {}
         self._encoder: Child | None = None
+        self._draws = DrawScale()
 
     @property
     def is_encoding(self) -> bool:
@@ -44,18 +52,26 @@ class Viewfinder:
 
     def shoot(self, feed: Feed, long_side: int, recording_size: tuple[int, int] | None) -> None:
         """Draws if somebody needs a picture. A video of the same camera sets the size, to share the draw."""
-        version = feed.version()
-        ready = [each for each in self.watchers.values() if each.version != version and each.window.is_open]
+        version, now = feed.version(), clocks.now()
+        with_room = [each for each in self.watchers.values() if each.window.is_open]
+        ready = [each for each in with_room if each.version != version or each.wants_sharper(version, now)]
         if self._jobs or not ready:
             return
         aspect = context.aspect()
         by_size: dict[tuple[int, int], list[Watcher]] = {}
         for watcher in ready:
-            wanted = min(watcher.max_width / min(aspect, 1), long_side) * watcher.window.scale
+            full = wanted = min(watcher.max_width / min(aspect, 1), long_side)
+            if watcher.version != version:
+                drawable = full if recording_size else max(full * self._draws.scale, SMALLEST_DRAW)
+                wanted = min(full * watcher.window.scale, drawable)
+            watcher.shrunk_at = now if wanted < full else None
             by_size.setdefault(picture_size(aspect, wanted), []).append(watcher)
 
         self._encoder = self._encoder or Child("encode_jpeg.py")
+        before, started_at = feed.newest, clocks.now()
         frame = feed.frame(recording_size or max(by_size))
+        if not recording_size and before and before.version != frame.version:
+            self._draws.drew(clocks.now() - started_at)
         for size, watchers in by_size.items():
             sequence = next(self._sequences)
             frame.picture.write_tiff(self._encoder.spool / f"{sequence}.tif")
@@ -80,6 +96,7 @@ class Viewfinder:
                 watcher.send(struct.pack("<Id", sequence, t) + jpeg)
                 watcher.window.sent(sequence, clocks.now())
                 watcher.version = frame.version
+                watcher.shrunk_at = watcher.shrunk_at and clocks.now()
         patience = HUNG_AFTER_S if self._encoder.exit_code is None else RESTART_AFTER_S
         if clocks.now() - self.ordered_at > patience and self._jobs:
             self.close()  # The next picture starts a new encoder.

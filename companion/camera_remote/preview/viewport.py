@@ -2,13 +2,16 @@
 
 from __future__ import annotations
 
+import json
 from collections.abc import Iterator
+from contextlib import suppress
 from typing import Any
 
 import bpy
 
 from ..core.errors import Refusal
 
+OWN_LOOK = "camera_remote_own_look"
 LOOK = {
     ("shading", "type"): "SOLID",
     ("shading", "show_xray"): False,
@@ -34,6 +37,16 @@ def best_area() -> Any:
     return min(views, key=drawbacks)[0]
 
 
+def mend_views() -> None:
+    """An auto-save gives no warning, so it can catch a view borrowed. The view's screen then holds its own look."""
+    for screen in bpy.data.screens:
+        with suppress(ValueError, TypeError, LookupError, AttributeError):  # The file may have been edited.
+            index, look = json.loads(screen.pop(OWN_LOOK))
+            for part, name, value in look:
+                if (part, name) in LOOK:
+                    setattr(getattr(screen.areas[index].spaces.active, part), name, value)
+
+
 class BorrowedView:
     def __init__(self) -> None:
         self._address = 0
@@ -50,6 +63,8 @@ class BorrowedView:
             if (own := getattr(getattr(space, part), name)) != value:
                 self._own_look[part, name] = own
                 setattr(getattr(space, part), name, value)
+                look = [[*setting, own] for setting, own in self._own_look.items()]
+                area.id_data[OWN_LOOK] = json.dumps([list(area.id_data.areas).index(area), look])
         return space, next(region for region in area.regions if region.type == "WINDOW")
 
     def give_back(self) -> None:
@@ -60,4 +75,6 @@ class BorrowedView:
                 if space.type == "VIEW_3D" and space.as_pointer() == self._address:
                     for (part, name), value in self._own_look.items():
                         setattr(getattr(space, part), name, value)
+        for screen in bpy.data.screens:
+            screen.pop(OWN_LOOK, None)
         self._address, self._own_look = 0, {}

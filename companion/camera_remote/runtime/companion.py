@@ -31,7 +31,7 @@ IDLE_AFTER_S = 1.0
 REST_S = 0.15
 SCAN_S = 0.25
 JPEG_WAIT_S = 0.04
-LONGEST_TICK_S = 0.5
+POSE_WAIT_S = 0.04
 
 OPTICS_CALLS = ("lens", "aperture", "focus")
 QUIET_CALLS = ("ping", "viewfinder.ack")
@@ -49,7 +49,7 @@ class Companion:
         self._pick_folder = pick_folder
         self._guard = FaultGuard()
         self._desk = DeskShare()
-        self._scanned_at = 0.0
+        self._scanned_at = self._pose_heard_at = self._pose_used_at = 0.0
         self._handlers = Handlers(
             depsgraph_update_post=lambda: studio.stage.scene_changed(edited=True),
             frame_change_post=lambda: studio.stage.scene_changed(edited=False),
@@ -85,6 +85,9 @@ class Companion:
             studio.scan()
         commands = Commands(studio, phone, self.server.stepped_at, self._pick_folder)
         result: dict[str, Any] | None = getattr(commands, calls.snake_case(method))(**params)
+        if method == "pose":
+            self._pose_heard_at = clocks.now()
+            self.server.loop.stop()  # Ends the step at once, so that the camera moves now.
         if method in OPTICS_CALLS and not studio.stage.is_following:
             self.publisher.knows_optics(phone)
         if not is_stream:
@@ -131,12 +134,13 @@ class Companion:
     def _tick(self) -> float:
         studio, started_at = self.studio, clocks.now()
         self._desk.enter(started_at)
+        self._desk.is_recording = studio.recorder.running is not None
         # Ctrl-C in Blender's terminal lands here, and a timer that raises is gone for good.
         with suppress(KeyboardInterrupt), self._guard("the tick"):
             if context.has_window():
-                self._pass()
+                self._pass(started_at)
                 while self._should_stay(started_at):
-                    self._pass()
+                    self._pass(started_at)
         self._desk.leave(clocks.now(), changed_scene=studio.stage.needs_redraw)
         studio.stage.needs_redraw = False
 
@@ -144,11 +148,13 @@ class Companion:
         is_working = studio.recorder.running or studio.transport.playback or self.server.is_downloading
         return BUSY_INTERVAL_S if is_active or is_working else IDLE_INTERVAL_S
 
-    def _pass(self) -> None:
+    def _pass(self, tick_started_at: float) -> None:
         studio, guard = self.studio, self._guard
         with guard("watching the desk"):
             self._watch_desk()
         self.server.step()
+        if self._pose_heard_at > self._pose_used_at:
+            self._pose_used_at = clocks.now()
         with guard("moving the scene on"):
             studio.movement.advance(clocks.now())
             studio.transport.advance(clocks.now())
@@ -158,7 +164,8 @@ class Companion:
         with guard("the viewfinder"), suppress(Refusal):
             studio.viewfinder.deliver()
             self.server.flush()
-            studio.shoot_viewfinder()
+            if studio.viewfinder.ordered_at < tick_started_at or not self._is_desks_turn():
+                studio.shoot_viewfinder()
         with guard("recording"):
             focus_puller = self.server.phones.get(studio.roles.holder("focus") or "")
             studio.recorder.advance(clocks.now(), focus_puller.clock if focus_puller else None)
@@ -188,13 +195,21 @@ class Companion:
             return True
         return self.server.stepped_at - stage.changed_at > REST_S or self._desk.is_due(clocks.now())
 
+    def _is_desks_turn(self) -> bool:
+        """Whether a slow redraw is due. It then waits for one picture at most."""
+        return self.studio.stage.needs_redraw and self._desk.wait > 0 and self._desk.is_due(clocks.now())
+
     def _should_stay(self, started_at: float) -> bool:
         """Whether to go round again before Blender gets its thread back."""
         now, studio = clocks.now(), self.studio
-        if now - started_at > LONGEST_TICK_S or not studio.stage.needs_redraw:
-            return False
-        # A redraw is coming. The picture that is nearly ready goes out first, and playback gets its share.
-        if studio.transport.playback and self._is_drawing and not self._desk.is_due(now):
-            return True
         waited = now - studio.viewfinder.ordered_at
-        return studio.viewfinder.is_encoding and waited < JPEG_WAIT_S and now - started_at < waited + self._desk.wait
+        is_picture_near = studio.viewfinder.is_encoding and waited < JPEG_WAIT_S
+        if self._is_desks_turn():
+            return is_picture_near
+        if studio.stage.needs_redraw and self._desk.wait:  # While the scene goes on changing, that redraw can wait.
+            return self._is_drawing and (bool(studio.transport.playback) or now - studio.stage.changed_at < REST_S)
+        if studio.viewfinder.ordered_at > started_at:
+            return False  # Blender's turn and the encoder's overlap.
+        # Blender sleeps 5 ms between ticks. That is best spent just after a pose, so a tick waits for the next one.
+        is_pose_near = self._pose_used_at < started_at and now - self._pose_heard_at < POSE_WAIT_S
+        return is_picture_near or (is_pose_near and now - started_at < POSE_WAIT_S)

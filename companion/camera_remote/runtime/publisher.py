@@ -66,6 +66,8 @@ class Publisher:
     def publish(self) -> None:
         studio = self._studio
         self._signs, self._published_at = self._read_signs(), clocks.now()
+        if self._book is not studio.library.book:
+            self._close_book()
         lists = self._changed_lists()
         sections = state.describe_sections(studio) if self._mirrors else {}
         for device, mirror in self._mirrors.items():
@@ -79,6 +81,12 @@ class Publisher:
         if lists or desk_view != self._desk_view:
             self._desk_view = desk_view
             self._on_change()
+
+    def _close_book(self) -> None:
+        """A take that ended with its scene or file gives its reason before the lists are replaced."""
+        takes = [take for take in self._book.takes.values() if take.id in self._book.changed]
+        for mirror in self._mirrors.values() if takes else ():
+            mirror.phone.notify("state", {"takes": [state.describe_take(self._studio, take) for take in takes]})
 
     def _read_signs(self) -> tuple[Any, ...]:
         studio, stage, movement = self._studio, self._studio.stage, self._studio.movement
