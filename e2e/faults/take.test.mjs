@@ -155,9 +155,15 @@ test('a disk that fills stops the take in time, and one that is full at a stroke
     rmSync(filler);
     await phone.call('reset');
 
+    // Enough detail for the video to outgrow the block of the disk that it already has.
+    context.after(() => blender.evaluate(`${SETTINGS}.update(preview_size=64)`));
+    await blender.evaluate(`${SETTINGS}.update(preview_size=320)`);
+    await blender.evaluate('[add_card(str(n), (n % 12 - 2, 12, n // 12 - 2), (n % 2, n % 3 / 2, n % 5 / 4, 1), size=0.6) for n in range(60)]');
+
     const [kept, second, encoder] = [readFileSync(first.file), await startEncodedWalk(phone, disk), await encoderOf(blender)];
 
     process.kill(encoder, 'SIGSTOP');
+    await second.walk.onFor(2);
     assert.throws(() => writeFileSync(filler, Buffer.alloc(3e6)), {code: 'ENOSPC'});
     process.kill(encoder, 'SIGCONT');
     await assertVideoFailed(phone, second.walk, 'diskFull');
