@@ -46,9 +46,11 @@ class Driver:
         written, self._unwritten = self._unwritten, set()
         if "pose" in written:
             write_pose(camera, self.shot.pose)
-        if written - {"pose"}:
-            optics = {name: value for name, value in self.shot.optics.items() if name in written}
-            write_optics(camera, optics, blur=self.blurs)
+        self._write_optics(camera, written)
+        # A new override makes Blender evaluate the camera's keys again, over what was just written.
+        written |= self._outranked(camera)
+        self._write_optics(camera, self._unwritten)
+        self._unwritten.clear()
         return self._adopt(read_shot(camera, context.depsgraph()), written)
 
     def observe(self, camera: Any) -> list[str]:
@@ -73,6 +75,10 @@ class Driver:
         keyed = {name for name in self._driven - {"pose"} if lens_override.is_keyed(camera.data, DATA_PATHS[name])}
         self._unwritten |= {name for name in keyed if seen[name] != context.tidy(self.shot.optics[name])}
         return keyed
+
+    def _write_optics(self, camera: Any, channels: set[str]) -> None:
+        if optics := {name: value for name, value in self.shot.optics.items() if name in channels}:
+            write_optics(camera, optics, blur=self.blurs)
 
     def _mark(self, channel: str) -> None:
         self._driven.add(channel)
