@@ -11,6 +11,7 @@ import {connectClient, openClient} from '../support/client.mjs';
 import {startCompanion} from '../support/companion.mjs';
 import {assertPose, levelPose} from '../support/poses.mjs';
 import {assertRefused} from '../support/shoot.mjs';
+import {until} from '../support/until.mjs';
 
 test('next day the takes are listed, a lost camera is rebuilt, and the numbering goes on', async (context) => {
     const home = mkdtempSync(path.join(tmpdir(), 'camera-remote-test-'));
@@ -68,4 +69,21 @@ test('the launcher prints its READY line, and SIGTERM ends what it started', asy
     launcher.kill();
     await Promise.all([once(launcher, 'exit'), phone.closed]);
     await assert.rejects(openClient({host, port}), {code: 'ECONNREFUSED'});
+});
+
+test('Stop goes through while poses stream, and leaves a rigged camera as it was', async (t) => {
+    const blender = await startCompanion({setup: 'bpy.context.scene.camera.parent = bpy.data.objects["Cube"]'});
+    const constraints = () => blender.evaluate('len(bpy.context.scene.camera.constraints)');
+    const phone = await connectClient(blender, {role: 'director'});
+    const stream = setInterval(() => phone.sendPoses([{position: [Math.random(), 0, 0], rotation: [0, 0, 0, 1]}]), 3);
+
+    phone.closed.then(() => clearInterval(stream));
+    t.after(() => blender.stop());
+
+    await until(constraints);
+    await blender.evaluate('from camera_remote.ui.service import service; service.stop()');
+
+    assert.equal(await phone.closed, 1001);
+    assert.equal(await constraints(), 0);
+    assert.doesNotMatch(blender.output(), /Traceback/);
 });

@@ -12,6 +12,14 @@ class Picture(NamedTuple):
     size: tuple[int, int]
     rows: Any  # RGBA bytes as a contiguous array, top row first.
 
+    def thinned_towards(self, width: int) -> Picture:
+        """Every second or third pixel, where that leaves enough. It is far cheaper than scaling in the encoder."""
+        step = self.size[0] // width
+        if step < 2:
+            return self
+        pixels = self.rows.view("uint32")[::step, ::step].copy()
+        return Picture((pixels.shape[1], pixels.shape[0]), pixels.view("uint8"))
+
     def write_tiff(self, path: Path) -> None:
         """Uncompressed TIFF is the format that costs least to write here and to read in a child Blender."""
         width, height = self.size

@@ -60,7 +60,7 @@ class Phone(WebSocketHandler):
         So after a stall a phone's backlog is read in one go, but no flood keeps Blender's thread.
         """
         self._missed_pings = 0
-        if not self._is_dismissed:
+        if not (self._is_dismissed or self._server.is_closing):
             self._receive(message)
         has_time = clocks.now() - self._server.listening_since < LONGEST_READ_S
         return None if has_time and self.device_id and not self._is_dismissed else asyncio.sleep(0)

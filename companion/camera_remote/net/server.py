@@ -72,6 +72,7 @@ class Server:
         self.host = host
         self.phones: dict[str, Phone] = {}
         self.downloaded_at = -1.0
+        self.is_closing = False
         self.stepped_at = self.listening_since = clocks.now()
         self._unpaired: list[Phone] = []
         self._known_peers: dict[str, str] = {}
@@ -99,6 +100,11 @@ class Server:
         self.flush()
         self.stepped_at = clocks.now()
 
+    def end_step(self) -> None:
+        """For a handler whose message should take effect now, and not when the step's time is up."""
+        if not self.is_closing:
+            self.loop.stop()
+
     def flush(self) -> None:
         """Sends what waits, without waiting."""
         self.listening_since = clocks.now()
@@ -106,6 +112,7 @@ class Server:
         self.loop.run_forever()
 
     def close(self) -> None:
+        self.is_closing = True
         self.loop.run_until_complete(self._shut_down())
         self.loop.close()
 

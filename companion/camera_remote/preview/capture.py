@@ -19,12 +19,14 @@ class Capture:
     """Draws the scene off screen. It works only from a timer; from a draw handler it crashes Blender."""
 
     def __init__(self) -> None:
+        self.last_draw_s = 0.0
         self._view = BorrowedView()
         self._anti_aliasing = AntiAliasing()
         self._buffer: Any = None
         self._drawn_at = 0.0
 
     def draw(self, view: View, size: tuple[int, int]) -> Picture:
+        started_at = clocks.now()
         space, region = self._view.borrow()
         self._anti_aliasing.suspend()
         if self._buffer is None or (self._buffer.width, self._buffer.height) != size:
@@ -38,6 +40,7 @@ class Capture:
         pixels = self._buffer.texture_color.read()
         pixels.dimensions = size[0] * size[1] * 4  # Unflattened, 3.4 hands it over scrambled.
         self._drawn_at = clocks.now()
+        self.last_draw_s = self._drawn_at - started_at
         return Picture(size, np.frombuffer(pixels, np.uint8).reshape(size[1], -1)[::-1].copy())
 
     def release_unused(self, now: float, *, is_watched: bool) -> None:

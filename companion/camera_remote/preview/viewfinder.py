@@ -74,7 +74,7 @@ class Viewfinder:
             self._draws.drew(clocks.now() - started_at)
         for size, watchers in by_size.items():
             sequence = next(self._sequences)
-            frame.picture.write_tiff(self._encoder.spool / f"{sequence}.tif")
+            frame.picture.thinned_towards(size[0]).write_tiff(self._encoder.spool / f"{sequence}.tif")
             self._encoder.order(sequence, *size)
             self._jobs[sequence] = frame, watchers
         self.ordered_at = clocks.now()

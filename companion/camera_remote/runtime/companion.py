@@ -26,7 +26,7 @@ from .publisher import Publisher
 from .studio import Studio
 
 BUSY_INTERVAL_S = 0.001
-IDLE_INTERVAL_S = 0.015
+IDLE_INTERVAL_S = 0.03
 IDLE_AFTER_S = 1.0
 REST_S = 0.15
 SCAN_S = 0.25
@@ -87,7 +87,7 @@ class Companion:
         result: dict[str, Any] | None = getattr(commands, calls.snake_case(method))(**params)
         if method == "pose":
             self._pose_heard_at = clocks.now()
-            self.server.loop.stop()  # Ends the step at once, so that the camera moves now.
+            self.server.end_step()
         if method in OPTICS_CALLS and not studio.stage.is_following:
             self.publisher.knows_optics(phone)
         if not is_stream:
@@ -168,7 +168,10 @@ class Companion:
                 studio.shoot_viewfinder()
         with guard("recording"):
             focus_puller = self.server.phones.get(studio.roles.holder("focus") or "")
-            studio.recorder.advance(clocks.now(), focus_puller.clock if focus_puller else None)
+            # A slow draw for the video alone would hold up the picture that is on its way, and could serve the next.
+            is_in_the_way = studio.feeds.capture.last_draw_s > JPEG_WAIT_S and self._is_picture_near
+            if not is_in_the_way or studio.viewfinder.ordered_at > self.server.stepped_at:
+                studio.recorder.advance(clocks.now(), focus_puller.clock if focus_puller else None)
             studio.feeds.capture.release_unused(clocks.now(), is_watched=self._is_drawing)
         with guard("publishing"):
             self.publisher.advance(clocks.now())
@@ -188,6 +191,11 @@ class Companion:
     def _is_drawing(self) -> bool:
         return bool(self.studio.viewfinder.watchers or self.studio.recorder.running)
 
+    @property
+    def _is_picture_near(self) -> bool:
+        viewfinder = self.studio.viewfinder
+        return viewfinder.is_encoding and clocks.now() - viewfinder.ordered_at < JPEG_WAIT_S
+
     def _should_write(self) -> bool:
         """Writing to the camera redraws the desk's viewport, so while pictures are wanted it waits its turn."""
         stage = self.studio.stage
@@ -202,14 +210,12 @@ class Companion:
     def _should_stay(self, started_at: float) -> bool:
         """Whether to go round again before Blender gets its thread back."""
         now, studio = clocks.now(), self.studio
-        waited = now - studio.viewfinder.ordered_at
-        is_picture_near = studio.viewfinder.is_encoding and waited < JPEG_WAIT_S
         if self._is_desks_turn():
-            return is_picture_near
+            return self._is_picture_near
         if studio.stage.needs_redraw and self._desk.wait:  # While the scene goes on changing, that redraw can wait.
             return self._is_drawing and (bool(studio.transport.playback) or now - studio.stage.changed_at < REST_S)
         if studio.viewfinder.ordered_at > started_at:
             return False  # Blender's turn and the encoder's overlap.
         # Blender sleeps 5 ms between ticks. That is best spent just after a pose, so a tick waits for the next one.
         is_pose_near = self._pose_used_at < started_at and now - self._pose_heard_at < POSE_WAIT_S
-        return is_picture_near or (is_pose_near and now - started_at < POSE_WAIT_S)
+        return self._is_picture_near or (is_pose_near and now - started_at < POSE_WAIT_S)

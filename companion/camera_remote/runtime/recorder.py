@@ -144,9 +144,8 @@ class Recorder:
             self._settle_videos(live, lambda video: video.has_exited)
 
     def _make_current(self, take: Take) -> None:
-        stage, depsgraph = self._stage, context.depsgraph()
         self.current = take
-        self.start_poses = {camera_id: stage.shot_of(camera_id, depsgraph).pose for camera_id in stage.cameras.ids()}
+        self.start_poses = {camera_id: shot.pose for camera_id, _, shot in self._stage.shots()}
         self._library.book.save(take)
 
     def _name(self, take: Take, camera_name: str) -> str:

@@ -64,8 +64,11 @@ class Stage:
     def camera(self) -> Any:
         return self.cameras.get(self.target.camera_id)
 
-    def shot_of(self, camera_id: str, depsgraph: Any) -> Shot:
-        return self.target.shot if camera_id == self.target_id else read_shot(self.cameras.get(camera_id), depsgraph)
+    def shots(self) -> Iterator[tuple[str, Any, Shot]]:
+        """Each camera's id, object and shot."""
+        depsgraph = context.depsgraph()
+        for camera_id, camera in self.cameras.find_all().items():
+            yield camera_id, camera, self.target.shot if camera_id == self.target_id else read_shot(camera, depsgraph)
 
     def open_scene(self) -> None:
         self.cameras, self.driver, self.subject, self.is_following = Cameras(), None, None, False

@@ -13,14 +13,11 @@ from .studio import Studio
 
 
 def describe_cameras(stage: Stage) -> list[dict[str, Any]]:
-    depsgraph = context.depsgraph()
     described = []
-    for camera_id in stage.cameras.ids():
-        if camera := stage.cameras.find(camera_id):
-            shot = stage.shot_of(camera_id, depsgraph)
-            targets = {"isControlTarget": camera_id == stage.target_id, "isRecordTarget": camera_id in stage.record_ids}
-            view = {**shot.optics, "pose": shot.pose.wire(), "epoch": stage.epoch, **describe_body(camera)}
-            described.append({"id": camera_id, "name": camera.name, **targets, **view})
+    for camera_id, camera, shot in stage.shots():
+        targets = {"isControlTarget": camera_id == stage.target_id, "isRecordTarget": camera_id in stage.record_ids}
+        view = {**shot.optics, "pose": shot.pose.wire(), "epoch": stage.epoch, **describe_body(camera)}
+        described.append({"id": camera_id, "name": camera.name, **targets, **view})
     return described
 
 

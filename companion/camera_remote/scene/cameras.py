@@ -62,6 +62,12 @@ class Cameras:
             return self.find(camera_id)
         return camera
 
+    def find_all(self) -> dict[str, Any]:
+        """In one pass: Blender finds an object by name by going through all of them."""
+        by_key = {_identify(item).key: item for item in bpy.data.objects if item.type == "CAMERA"}
+        found = {each: by_key.get(known.key) or self.find(each) for each, known in self._known.items()}
+        return {camera_id: camera for camera_id, camera in found.items() if camera}
+
     def get(self, camera_id: str) -> Any:
         camera = self.find(camera_id)
         if camera is None:
