@@ -59,6 +59,8 @@ test('a rigged camera in a centimetre scene follows exactly, and is as it was in
     await phone.call('scene.seek', {frame: 100});
     await blender.evaluate(`bpy.ops.wm.save_as_mainfile(filepath=${copy}, copy=True)`);
 
+    await until(async () => (await blender.evaluate('camera_state()')).lensMm === 35);
+
     const driven = await blender.evaluate('camera_state()');
 
     assertPose(driven, levelPose([100, 200, 300], 30));
