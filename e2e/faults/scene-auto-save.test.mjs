@@ -7,6 +7,18 @@ import {assertDriven, DESCRIBE_RIG, drive, FULL_RIG, scratchFile} from './rigs.m
 
 const blender = shareBlender({previewSize: 160});
 
+test('a save straight after an edit at the desk leaves the phone’s optics in place', async () => {
+    await blender.open(FULL_RIG);
+    await drive(await blender.join('director'));
+    await blender.evaluate(`
+        bpy.data.objects['Aim'].location.x += 1
+        bpy.context.view_layer.update()
+        bpy.ops.wm.save_as_mainfile(filepath=${scratchFile(blender, 'edited.blend')}, copy=True)
+    `);
+    await until(() => blender.evaluate('[camera_state()[name] for name in ("lensMm", "focusDistanceM")] == [85, 2]'));
+    await assertDriven(blender);
+});
+
 test('a file saved or auto-saved mid-take has the rig as it was', async () => {
     await blender.open(FULL_RIG);
 

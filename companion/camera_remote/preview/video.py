@@ -88,6 +88,8 @@ class Video:
         if before:
             self._repeat(due - 1, missed=is_stale)
             self._order()
+        else:
+            self.recording.repeated_frames += due - 1  # The first picture also stands for the time before it.
         self._shown, self._pictures = frame, self._pictures + 1
         self._repeat(frames - self._frames, missed=is_stale and frame is before)
         self._order()

@@ -15,6 +15,7 @@ class Driver:
         self.shot = self._seen = read_shot(camera, context.depsgraph())
         self._driven: set[str] = set()
         self._unwritten: set[str] = set()
+        self._lost: set[str] = set()  # Until they are written again, the rig's own values are no edit at the desk.
 
     @property
     def is_ahead(self) -> bool:
@@ -36,14 +37,16 @@ class Driver:
     def write_again(self) -> None:
         """For when the camera has lost what it was given: to a save's clean-up, or to an undo."""
         self._unwritten |= self._driven
+        self._lost = set(self._driven)
 
     def forget(self, *, pose: bool, optics: bool) -> None:
         self._driven = {name for name in self._driven if not (pose if name == "pose" else optics)}
         self._unwritten &= self._driven
+        self._lost &= self._driven
 
     def write(self, camera: Any) -> list[str]:
         """Returns the optics that changed as a result, such as the distance to a focus object."""
-        written, self._unwritten = self._unwritten, set()
+        written, self._unwritten, self._lost = self._unwritten, set(), set()
         if "pose" in written:
             write_pose(camera, self.shot.pose)
         self._write_optics(camera, written)
@@ -55,10 +58,11 @@ class Driver:
 
     def observe(self, camera: Any) -> list[str]:
         """Takes on what the desk or animation did to the camera, and returns the channels that changed."""
+        ours = self._lost | self._outranked(camera)
         if "pose" in self._driven and overrides.is_rigged(camera) and not overrides.is_overridden(camera):
             self._unwritten.add("pose")  # Rigged and not overridden: the phone's pose still rules.
-            return self._adopt(read_shot(camera, context.depsgraph()), {"pose", *self._outranked(camera)})
-        return self._adopt(read_shot(camera, context.depsgraph()), self._outranked(camera))
+            ours.add("pose")
+        return self._adopt(read_shot(camera, context.depsgraph()), ours)
 
     def aim(self, camera: Any) -> tuple[float, ...] | None:
         """The point in the scene that the camera's own focus object keeps sharp, until the phone pulls focus."""
