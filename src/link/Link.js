@@ -1,12 +1,12 @@
 import {createNanoEvents} from 'nanoevents';
 import {reportError} from '../device/CrashReports';
+import {isOperatorRole} from '../lib/Roles';
 import {dial} from './Dial';
 import {startHeartbeat} from './Heartbeat';
 import {LinkError} from './LinkError';
 
 const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 8000];
 const FINAL_REASONS = ['badToken', 'incompatible'];
-const OPERATOR_ROLES = ['director', 'camera'];
 const IDLE = {state: 'idle', host: null, port: null, isBusy: false, attempt: 0, gaveUp: false, reason: null};
 
 // The connection to the companion, kept alive across drops. It emits events and knows no store.
@@ -164,7 +164,7 @@ export const createLink = () => {
 
         isRetrying: () => status.state === 'lost' && !status.gaveUp,
 
-        isOperator: () => channel !== null && OPERATOR_ROLES.includes(role),
+        isOperator: () => channel !== null && isOperatorRole(role),
 
         hasCapability: (name) => capabilities.includes(name),
     };

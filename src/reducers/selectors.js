@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {isOperatorRole, isOpticsRole} from '../lib/Roles';
 import {recordingList, takeList} from './takes';
 
 const NONE = [];
@@ -36,9 +37,9 @@ export const selectRoles = (state) => state.companion.roles;
 
 export const selectRole = (state) => selectRoles(state).mine;
 
-export const selectIsOperator = (state) => ['director', 'camera'].includes(selectRole(state));
+export const selectIsOperator = (state) => isOperatorRole(selectRole(state));
 
-export const selectHasOptics = (state) => ['director', 'focus'].includes(selectRole(state));
+export const selectHasOptics = (state) => isOpticsRole(selectRole(state));
 
 // How far the user has come, which decides the screens that exist.
 export const selectStage = (state) => {

@@ -1,3 +1,5 @@
+import {isOperatorRole, isOpticsRole} from '../lib/Roles';
+
 const UNPAIRED = {isConnected: false, capabilities: [], limits: {}, role: null, target: null, mode: 'dop', isPaused: true, isRobotRunning: false};
 
 const factsIn = ({roles, cameras, control, robot}) => ({
@@ -7,9 +9,9 @@ const factsIn = ({roles, cameras, control, robot}) => ({
     ...(robot && {isRobotRunning: robot.running}),
 });
 
-export const canOperate = ({isConnected, role}) => isConnected && (role === 'director' || role === 'camera');
+export const canOperate = ({isConnected, role}) => isConnected && isOperatorRole(role);
 
-export const canSetOptics = ({isConnected, role}) => isConnected && (role === 'director' || role === 'focus');
+export const canSetOptics = ({isConnected, role}) => isConnected && isOpticsRole(role);
 
 // The few facts about the companion that the live paths need, taken from the link so that they never wait for the store.
 // `onChange` gets the facts as they were, and the state push that changed them, if one did.
