@@ -160,6 +160,62 @@ test('nothing changes under a render, and the rig returns after it', async () =>
     assert.deepEqual(await blender.evaluate(DESCRIBE_RIG), before);
 });
 
+test('a keyed lens never shows over the phone’s, in playback at the desk or straight after a save', async () => {
+    await openRig();
+    await drive(await blender.join('director'));
+    await blender.evaluate(`
+        drawn = {}
+        def note():
+            drawn[scene.frame_current] = camera.evaluated_get(bpy.context.view_layer.depsgraph).data.lens
+        watcher = bpy.types.SpaceView3D.draw_handler_add(note, (), 'WINDOW', 'POST_PIXEL')
+    `);
+    await atDesk('bpy.ops.screen.animation_play()');
+    await until(() => blender.evaluate('len(drawn) > 5'));
+    await atDesk('bpy.ops.screen.animation_cancel(restore_frame=False)');
+
+    const lenses = await blender.evaluate(`
+        bpy.types.SpaceView3D.draw_handler_remove(watcher, 'WINDOW')
+        bpy.ops.wm.save_mainfile()
+        {*drawn.values(), camera_state()['lensMm']}
+    `);
+
+    assert.deepEqual(lenses, [85]);
+});
+
+test('an undo after Stop does not bring back a step in which the phone had the camera', async () => {
+    await openRig();
+
+    const before = await blender.evaluate(DESCRIBE_RIG);
+    const phone = await blender.join('director');
+
+    await drive(phone);
+    await atDesk("bpy.ops.ed.undo_push(message='First'); bpy.ops.ed.undo_push(message='Second')");
+    await blender.evaluate('service.stop()');
+    await phone.closed;
+    await atDesk('bpy.ops.ed.undo()');
+
+    const after = await blender.evaluate(DESCRIBE_RIG);
+
+    await restart();
+    assert.deepEqual(after, before);
+});
+
+test('the takes of a file that was moved and renamed are still listed, and the numbering goes on', async () => {
+    await openRig();
+
+    const {phone} = await startTake();
+    const {id, keyedCamera} = await phone.finishTake();
+    const moved = scratchFile(blender, 'elsewhere/moved.blend');
+
+    await blender.evaluate(`import os\nbpy.ops.wm.save_mainfile()\nos.renames(bpy.data.filepath, ${moved})\nbpy.ops.wm.read_homefile()`);
+    await until(() => !phone.take(id));
+    await blender.evaluate(`bpy.ops.wm.open_mainfile(filepath=${moved})`);
+    await until(() => phone.take(id));
+    assert.deepEqual([phone.take(id).keyedCamera, phone.recordingsOf(id)[0].macState], [keyedCamera, 'saved']);
+    assert.equal((await phone.call('rec.start')).take.index, 2);
+    await phone.finishTake();
+});
+
 test('a take that began before frame 0 keeps its keys, and the range starts as early as Blender allows', async () => {
     await openRig();
 

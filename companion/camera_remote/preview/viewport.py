@@ -38,7 +38,7 @@ def best_area() -> Any:
 
 
 def mend_views() -> None:
-    """An auto-save gives no warning, so it can catch a view borrowed. The view's screen then holds its own look."""
+    """Blender keeps the last session with no warning, so it can catch a view borrowed. Its screen has its own look."""
     for screen in bpy.data.screens:
         with suppress(ValueError, TypeError, LookupError, AttributeError):  # The file may have been edited.
             index, look = json.loads(screen.pop(OWN_LOOK))

@@ -19,7 +19,7 @@ from ..core.settings import Settings
 from ..net.phone import Phone
 from ..net.rpc import Request
 from ..net.server import Server
-from ..scene import context
+from ..scene import auto_save, context
 from ..scene.events import Handlers
 from .commands import Commands
 from .publisher import Publisher
@@ -49,6 +49,8 @@ class Companion:
         self._pick_folder = pick_folder
         self._guard = FaultGuard()
         self._desk = DeskShare()
+        self._auto_save = auto_save.AutoSave(studio.before_save, studio.stage.write)
+        self._has_had_phones = False
         self._scanned_at = self._pose_heard_at = self._pose_used_at = 0.0
         self._handlers = Handlers(
             depsgraph_update_post=lambda: studio.stage.scene_changed(edited=True),
@@ -58,7 +60,7 @@ class Companion:
             save_pre=studio.before_save,
             save_post=self._after_save,
             load_pre=studio.before_load,
-            load_post=studio.open_scene,
+            load_post=self._after_load,
         )
         self._handlers.add()
         self._timer = self._tick  # Blender tells timers apart by identity, and each lookup binds a method anew.
@@ -69,6 +71,7 @@ class Companion:
             bpy.app.timers.unregister(self._timer)
         self._handlers.remove()
         with self._guard("stopping"):
+            self._auto_save.close()
             self.studio.close()
             self.publisher.publish()
         self.server.close()
@@ -112,6 +115,7 @@ class Companion:
 
     def _greet(self, phone: Phone, role: str | None) -> dict[str, Any]:
         studio, device = self.studio, phone.device_id
+        self._has_had_phones = True
         studio.scan()
         held = studio.roles.of(device)
         studio.roles.mark_back(device)
@@ -131,7 +135,14 @@ class Companion:
         self.studio.after_save()
         self.publisher.publish()
 
+    def _after_load(self) -> None:
+        self._auto_save.wait()  # Blender counts anew in each file.
+        self.studio.open_scene()
+
     def _tick(self) -> float:
+        with self._guard("an auto-save"):
+            if self._auto_save.skips_tick():
+                return auto_save.OPEN_S
         studio, started_at = self.studio, clocks.now()
         self._desk.enter(started_at)
         self._desk.is_recording = studio.recorder.running is not None
@@ -141,6 +152,8 @@ class Companion:
                 self._pass(started_at)
                 while self._should_stay(started_at):
                     self._pass(started_at)
+                if self._has_had_phones:
+                    self._auto_save.hold()
         self._desk.leave(clocks.now(), changed_scene=studio.stage.needs_redraw)
         studio.stage.needs_redraw = False
 

@@ -41,6 +41,7 @@ class Stage:
         self.posed_at: Moment | None = None
         self.frame = 0
         self.was_edited = False  # At the desk, since the cameras were last scanned.
+        self.was_overridden = False
         self.needs_redraw = False
         self.recent: deque[Sample] = deque(maxlen=RECENT_SAMPLES)
         self.listeners: list[Callable[[Sample], None]] = []
@@ -145,10 +146,14 @@ class Stage:
         return [("pose", moment, self.stretch, shot.pose.row()), *optics, self._subject_sample(moment)]
 
     def scene_changed(self, *, edited: bool) -> None:
-        """For Blender's handlers, so it only takes note."""
-        if not self._is_writing:
-            self._is_unseen = True
-            self.was_edited |= edited
+        """For Blender's handlers, so it evaluates nothing. The camera's own keys never show over the phone's optics."""
+        if self._is_writing:
+            return
+        self._is_unseen = True
+        self.was_edited |= edited
+        may_write = self.driver and self.driver.holds_optics and not context.is_rendering()
+        if may_write and (camera := self.cameras.find(self.target_id)):
+            self.target.overrule_keys(camera)
 
     def catch_up(self, moment: Moment | None = None, *, is_ours: bool = False) -> None:
         """Takes on what the desk or animation changed. A move at the desk raises the epoch; animation never does."""
@@ -193,7 +198,9 @@ class Stage:
         """Leaves the rig as the user made it until the next write, for a save or an undo step."""
         self.write()
         with self._writing():
-            if overrides.restore_all() and self.driver:
+            is_lifted = overrides.restore_all()
+            self.was_overridden |= is_lifted
+            if is_lifted and self.driver:
                 self.driver.write_again()
                 context.depsgraph()
 

@@ -7,6 +7,7 @@ from typing import Any
 import bpy
 
 NAME_BYTES = 255 if bpy.app.version >= (5, 0) else 63
+AUTO_SAVES_UNDO_STEP = bpy.app.version < (4, 1)
 STRIP_LENGTH = "duration" if bpy.app.version >= (5, 2) else "frame_final_duration"
 
 

@@ -48,6 +48,11 @@ def push_undo(message: str) -> None:
             bpy.ops.ed.undo_push(message=message)
 
 
+def can_redo() -> bool:
+    with in_window():
+        return bool(bpy.ops.ed.redo.poll())
+
+
 def metres_per_unit(of_scene: Any = None) -> float:
     units = (of_scene or scene()).unit_settings
     return 1.0 if units.system == "NONE" else tidy(units.scale_length)

@@ -1,10 +1,11 @@
 from __future__ import annotations
 
+from math import isclose
 from typing import Any
 
 from ..core.pose import Pose
 from . import context, lens_override, overrides
-from .shot import DATA_PATHS, Shot, focus_point, read_shot, write_optics, write_pose
+from .shot import DATA_PATHS, Shot, focus_point, read_shot, stored_optic, write_optics, write_pose
 
 
 class Driver:
@@ -20,6 +21,10 @@ class Driver:
     @property
     def is_ahead(self) -> bool:
         return bool(self._unwritten)
+
+    @property
+    def holds_optics(self) -> bool:
+        return bool(self._driven - self._lost - {"pose"})
 
     @property
     def blurs(self) -> bool:
@@ -64,6 +69,10 @@ class Driver:
             ours.add("pose")
         return self._adopt(read_shot(camera, context.depsgraph()), ours)
 
+    def overrule_keys(self, camera: Any) -> None:
+        """Puts the phone's optics back where the camera's own keys have just overwritten them."""
+        self._write_optics(camera, {name for name in self._keyed(camera) - self._lost if self._differs(camera, name)})
+
     def aim(self, camera: Any) -> tuple[float, ...] | None:
         """The point in the scene that the camera's own focus object keeps sharp, until the phone pulls focus."""
         target = camera.data.dof.focus_object
@@ -73,12 +82,18 @@ class Driver:
 
     def _outranked(self, camera: Any) -> set[str]:
         """The phone's optics that the camera's own keys have just overwritten. They are due to be written again."""
+        if keyed := self._keyed(camera):
+            context.depsgraph()
+            self._unwritten |= {name for name in keyed if self._differs(camera, name)}
+        return keyed
+
+    def _keyed(self, camera: Any) -> set[str]:
         if not lens_override.is_animated(camera.data):
             return set()
-        seen = read_shot(camera, context.depsgraph()).optics
-        keyed = {name for name in self._driven - {"pose"} if lens_override.is_keyed(camera.data, DATA_PATHS[name])}
-        self._unwritten |= {name for name in keyed if seen[name] != context.tidy(self.shot.optics[name])}
-        return keyed
+        return {name for name in self._driven - {"pose"} if lens_override.is_keyed(camera.data, DATA_PATHS[name])}
+
+    def _differs(self, camera: Any, channel: str) -> bool:
+        return not isclose(stored_optic(camera, channel), self.shot.optics[channel], rel_tol=1e-6)
 
     def _write_optics(self, camera: Any, channels: set[str]) -> None:
         if optics := {name: value for name, value in self.shot.optics.items() if name in channels}:

@@ -1,7 +1,7 @@
 """Writes optics to a camera's own data, so that edits at the desk meanwhile are never lost.
 
 Where keys, drivers, a focus object or another camera also have a say in that data, the values are only on loan. What
-they replaced is noted on the data itself, so `restore_all` also mends what an undo step or an auto-save caught.
+they replaced is noted on the data itself, so `restore_all` also mends what an undo step or the last session caught.
 """
 
 from __future__ import annotations

@@ -1,7 +1,7 @@
 """Takes a rigged camera over without editing its rig, and hands it back.
 
-All that is needed to hand it back is kept in the file itself, so `restore_all` also mends what an undo step or an
-auto-save caught halfway.
+All that is needed to hand it back is kept in the file itself, so `restore_all` also mends what an undo step or
+Blender's file of the last session caught halfway.
 """
 
 from __future__ import annotations
@@ -92,7 +92,7 @@ def _add_helper(camera: Any) -> Any:
     constraint = _constraint(camera, "COPY_TRANSFORMS", OVERRIDE)
     constraint.target = helper
 
-    # No handler runs before an auto-save. This makes the constraint inert in one that is opened without the add-on.
+    # No handler runs before Blender keeps the last session. This makes the constraint inert without the add-on.
     constraint.driver_remove("influence")
     driver = constraint.driver_add("influence").driver
     driver.type = "SUM"

@@ -36,6 +36,12 @@ def read_shot(camera: Any, depsgraph: Any) -> Shot:
     return Shot(pose, {name: context.tidy(value) for name, value in optics.items()})
 
 
+def stored_optic(camera: Any, channel: str) -> float:
+    """What the camera's data holds, whatever a focus object says."""
+    scale = context.metres_per_unit() if channel == "focusDistanceM" else 1
+    return float(camera.data.path_resolve(DATA_PATHS[channel]) * scale)
+
+
 def focus_point(evaluated: Any) -> tuple[float, ...] | None:
     """Where the camera's focus object is, if it has one."""
     dof = evaluated.data.dof

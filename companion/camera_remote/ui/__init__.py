@@ -2,10 +2,11 @@
 
 import bpy
 
+from ..scene.auto_save import Hold
 from . import operators, panels, properties
 from .service import service
 
-CLASSES = (*properties.CLASSES, *operators.CLASSES, *panels.CLASSES)
+CLASSES = (*properties.CLASSES, *operators.CLASSES, *panels.CLASSES, Hold)
 
 
 def register() -> None:

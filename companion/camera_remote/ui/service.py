@@ -21,8 +21,8 @@ class Service:
         self.companion: Companion | None = None
         self.qr: QrIcon | None = None
         self.picker_opened = False
-        # An auto-save can catch a camera overridden; opening it mends that, started or not.
-        self._handlers = Handlers(load_post=self._after_load)
+        # An undo step or the file of the last session can hold a camera overridden. That is mended, started or not.
+        self._handlers = Handlers(load_post=self._after_load, undo_post=self._after_undo, redo_post=self._after_undo)
 
     @cached_property
     def settings(self) -> Settings:
@@ -55,6 +55,10 @@ class Service:
         if not self.picker_opened:
             with context.in_window():
                 bpy.ops.camera_remote.pick_folder("INVOKE_DEFAULT")
+
+    def _after_undo(self) -> None:
+        if self.companion is None:
+            overrides.restore_all()
 
     def _after_load(self) -> None:
         self.picker_opened = False
