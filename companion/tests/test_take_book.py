@@ -2,7 +2,7 @@ import struct
 
 import pytest
 
-from camera_remote.core import limits
+from camera_remote.core import clocks, limits
 from camera_remote.core.errors import Refusal
 from camera_remote.core.journal import MotionLog
 from camera_remote.core.mp4 import playable_seconds
@@ -56,6 +56,20 @@ def test_a_take_that_blender_died_in_comes_back_with_its_samples_and_video(reope
     take, recording = book.takes["take1"], book.recordings["video1"]
     assert (book.state_of(take), take.end_reason, take.motion_seconds) == ("done", "interrupted", 1.5)
     assert (recording.mac_state, recording.phone_state, recording.duration_s) == ("saved", "failed", 2)
+
+
+def test_a_video_that_its_encoder_finishes_after_the_restart_counts_as_saved(reopen, tmp_path):
+    shoot(reopen(), tmp_path, "recording")
+    (tmp_path / "1.mp4").write_bytes(TWO_SECONDS[:16])
+    book = reopen()
+    recording = book.recordings["video1"]
+    book.look_for_late_videos(clocks.now() + 2)
+    assert recording.mac_state == "failed"
+
+    (tmp_path / "1.mp4").write_bytes(TWO_SECONDS)
+    book.changed.clear()
+    book.look_for_late_videos(clocks.now() + 4)
+    assert (recording.mac_state, recording.error_text, book.changed) == ("saved", "noPhone", {"take1"})
 
 
 def test_the_first_save_takes_along_only_this_files_takes(reopen, tmp_path):

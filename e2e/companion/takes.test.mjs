@@ -9,7 +9,7 @@ import {dataPath, needsData} from '../support/data.mjs';
 import {assertNear, assertPose, blendPoses, levelPose} from '../support/poses.mjs';
 import {assertRefused, shareBlender} from '../support/shoot.mjs';
 import {until} from '../support/until.mjs';
-import {probeVideo, readFrame} from '../support/video.mjs';
+import {countFreshFrames, probeVideo, readFrame} from '../support/video.mjs';
 
 const blender = shareBlender();
 
@@ -246,6 +246,27 @@ test('a take plays again in the viewfinder, and the scene returns to its frame',
 
     assert.ok(phone.pictures.some(showsCard));
     assert.equal(await blender.evaluate('scene.frame_current'), 90);
+});
+
+test('the repeated frames that a slow scene causes are counted as ffmpeg counts them', async (context) => {
+    await blender.open("key_linearly(add_card('Card', (0, 9, 0), (1, 1, 1, 1)), 'location', {1: (-3, 9, 0), 250: (3, 9, 0)})\nscene.frame_end = 250");
+    await blender.evaluate(`
+        import time
+        slow_draw = bpy.types.SpaceView3D.draw_handler_add(lambda: bpy.context.area or time.sleep(0.4), (), 'WINDOW', 'POST_VIEW')
+    `);
+    context.after(() => blender.evaluate("bpy.types.SpaceView3D.draw_handler_remove(slow_draw, 'WINDOW')"));
+
+    const phone = await blender.join('director');
+
+    await phone.call('rec.start', {play: true});
+    await until(() => phone.received('readout').length > 4);
+
+    const [{fileName, repeatedFrames}] = phone.recordingsOf((await phone.finishTake()).id);
+    const file = path.join(blender.folder, fileName);
+
+    await phone.call('stop');
+    assert.ok(repeatedFrames > 0);
+    assert.equal(probeVideo(file).frameCount - repeatedFrames, countFreshFrames(file));
 });
 
 test('Reset returns to the start of the current take, paused, and keeps the takes', async () => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {spawnSync} from 'node:child_process';
-import {chmodSync, existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync} from 'node:fs';
+import {chmodSync, existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {after, test} from 'node:test';
@@ -99,15 +99,31 @@ test('a video that an emptied temporary folder cut short does not pass as saved'
     await assertVideoFailed(phone, walk, 'encoderFailed');
 });
 
-test('a folder removed during a take fails its video, and is made anew for the next', needsSignals, async () => {
+test('a folder removed during a take fails its video at once, and is made anew for the next', needsSignals, async () => {
     const {phone, folder} = await setUp();
     const {walk} = await startEncodedWalk(phone, folder);
 
     rmSync(folder, {recursive: true});
+    await until(() => phone.recordingsOf(walk.take.id)[0].macState === 'failed');
     await assertVideoFailed(phone, walk, 'fileMissing');
 
     await phone.call('rec.start');
     assert.deepEqual([phone.recordingsOf((await phone.finishTake()).id)[0].fileName], readdirSync(folder));
+});
+
+test('a folder that is only moved during a take still gets the whole video', needsSignals, async () => {
+    const {phone, folder} = await setUp();
+    const {walk, file} = await startEncodedWalk(phone, folder);
+
+    renameSync(folder, `${folder}-moved`);
+    await until(() => phone.recordingsOf(walk.take.id)[0].macState === 'failed');
+    await walk.onFor(0.3);
+    renameSync(`${folder}-moved`, folder);
+
+    const take = await phone.finishTake();
+
+    await until(() => phone.recordingsOf(take.id)[0].macState === 'saved');
+    assertNear(probeVideo(file).durationS, take.durationS, 0.05);
 });
 
 test('a folder closed to us during a take fails its video, and the next REC is refused', needsSignals, async () => {
@@ -123,6 +139,15 @@ test('a folder closed to us during a take fails its video, and the next REC is r
     await recordInto(path.join(folder, 'earlier.mp4', 'below a file'));
     await assertRefused(phone.call('rec.start'), 'failed', 'folderUnwritable');
     assert.equal(phone.state.recordings.length, 1);
+});
+
+test('one camera more than may record at once is refused', async (context) => {
+    const {phone} = await setUp();
+
+    await setLimit(context, blender, 'RECORDED_CAMERAS', 1);
+    await phone.call('camera.add', {id: 'b', name: 'B'});
+    await assertRefused(phone.call('camera.setRecord', {id: 'b', record: true}), 'invalid', 'tooManyRecording');
+    assert.equal(phone.state.cameras.filter(({isRecordTarget}) => isRecordTarget).length, 1);
 });
 
 test('a REC whose second encoder cannot start leaves nothing behind', async () => {
@@ -200,7 +225,9 @@ test('a journal that cannot be written costs no take, and catches up once it can
     const walk = await startWalk(phone);
 
     await walk.onFor(0.7);
+    assert.equal(phone.state.badge, 'noJournal');
     chmodSync(data, mode);
+    await until(() => phone.state.badge === null);
     await phone.finishTake();
     await blender.evaluate('bpy.ops.wm.revert_mainfile()');
     await until(() => phone.take(walk.take.id)?.keyedCamera === null);

@@ -22,6 +22,10 @@ export const probeVideo = (source) => {
     };
 };
 
+/** How many of a video's frames differ from the one before, as ffmpeg sees it. */
+export const countFreshFrames = (file) =>
+    String(run('ffmpeg', ['-i', file, '-vf', 'mpdecimate', '-fps_mode', 'vfr', '-f', 'framecrc', '-'])).match(/^0,/gm).length;
+
 /** One frame of a video or image, given by path or as a Buffer. `at(x, y)` is the [r, g, b] at 0–1 from the top left. */
 export const readFrame = (source, index = 0) => {
     const isPath = typeof source === 'string';

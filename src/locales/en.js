@@ -190,7 +190,7 @@ export const en = {
         outOfRange: 'Use a value from {{min}} to {{max}}.',
         ambiguous: 'This could be read two ways. Leave out the thousands separator.',
     },
-    badge: {ready: 'Ready', recording: 'Recording', keepOpen: 'Keep the app open', offMesh: 'Off mesh'},
+    badge: {ready: 'Ready', recording: 'Recording', keepOpen: 'Keep the app open', offMesh: 'Off mesh', noJournal: 'No crash backup'},
     saves: {
         computer: 'Computer',
         phone: 'Phone',
@@ -285,7 +285,7 @@ export const en = {
         title: 'Recording folder',
         note: 'The computer saves videos in',
         pick: 'Choose on the computer',
-        picking: 'A folder picker is open in Blender. The folder you choose there appears here.',
+        picking: 'Choose in Blender’s folder picker. The folder stays as it is if you cancel there.',
     },
     settings: {
         title: 'Settings',
@@ -351,6 +351,7 @@ export const en = {
         nameCharacters: 'That name has characters that cannot be used.',
         outOfRange: 'That value is out of range.',
         needsTwoPoses: 'A run needs at least 2 poses.',
+        tooManyRecording: 'At most 16 cameras can record at once.',
         linkedCamera: 'This camera is linked from another file and cannot be changed here.',
         recording: 'Not while recording. Tap STOP first.',
         saving: 'Not while a take is saving.',

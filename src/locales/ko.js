@@ -191,7 +191,7 @@ export const ko = {
         outOfRange: '{{min}} ~ {{max}} 사이의 값을 입력하세요.',
         ambiguous: '두 가지로 읽힐 수 있습니다. 천 단위 구분 기호를 빼고 입력하세요.',
     },
-    badge: {ready: '준비됨', recording: '녹화 중', keepOpen: '앱을 열어 두세요', offMesh: '메시 벗어남'},
+    badge: {ready: '준비됨', recording: '녹화 중', keepOpen: '앱을 열어 두세요', offMesh: '메시 벗어남', noJournal: '복구용 백업 없음'},
     saves: {
         computer: '컴퓨터',
         phone: '휴대폰',
@@ -286,7 +286,7 @@ export const ko = {
         title: '녹화 폴더',
         note: '컴퓨터에 영상이 저장되는 곳',
         pick: '컴퓨터에서 선택',
-        picking: 'Blender에 폴더 선택 창이 열렸습니다. 고른 폴더가 여기에 표시됩니다.',
+        picking: 'Blender의 폴더 선택 창에서 고르세요. 취소하면 폴더는 그대로 유지됩니다.',
     },
     settings: {
         title: '설정',
@@ -352,6 +352,7 @@ export const ko = {
         nameCharacters: '이름에 쓸 수 없는 문자가 있습니다.',
         outOfRange: '범위를 벗어난 값입니다.',
         needsTwoPoses: '실행하려면 포즈가 2개 이상 필요합니다.',
+        tooManyRecording: '한 번에 최대 16대의 카메라만 녹화할 수 있습니다.',
         linkedCamera: '다른 파일에서 링크된 카메라여서 여기에서는 바꿀 수 없습니다.',
         recording: '녹화 중에는 할 수 없습니다. 먼저 STOP을 누르세요.',
         saving: '테이크를 저장하는 동안에는 할 수 없습니다.',

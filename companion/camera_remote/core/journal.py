@@ -32,9 +32,13 @@ class Journal:
         self.path = folder / f"{digest[:24]}.jsonl"
         self._unwritten = bytearray()
 
+    @property
+    def is_behind(self) -> bool:
+        return bool(self._unwritten)
+
     def append(self, entries: Iterable[dict[str, Any]]) -> None:
         """What the disk refuses goes out with the next entries. Meanwhile the take goes on in memory."""
-        was_behind = bool(self._unwritten)
+        was_behind = self.is_behind
         for entry in entries:
             self._unwritten += json.dumps({"v": VERSION, **entry}, separators=(",", ":")).encode() + b"\n"
         try:
@@ -68,6 +72,10 @@ class MotionLog:
         self.samples = 0
         self._journal = Journal(folder / "motion", take_id)
         self._unflushed: dict[str, list[tuple[float, ...]]] = {}
+
+    @property
+    def is_behind(self) -> bool:
+        return self._journal.is_behind
 
     def exists(self) -> bool:
         return os.path.lexists(self._journal.path)

@@ -5,9 +5,12 @@ from dataclasses import asdict
 from pathlib import Path
 from typing import Any
 
+from . import clocks, limits
 from .errors import Refusal
 from .journal import DAMAGE, Journal, MotionLog
 from .takes import PHONE_AT_WORK, Recording, Take, restore
+
+LATE_LOOK_S = 1.0
 
 
 class TakeBook:
@@ -21,6 +24,8 @@ class TakeBook:
         self.changed: set[str] = set()
         self._recordings_of: dict[str, dict[str, Recording]] = {}
         self._journal = Journal(folder / "takes", *self.identity)
+        self._unfinished: list[Recording] = []
+        self._opened_at = self._looked_at = clocks.now()
         self._load()
         self._inherited = set(self.takes)
 
@@ -77,6 +82,16 @@ class TakeBook:
             recording.fail_on_phone("phoneLeft")
         self.save(*abandoned)
 
+    def look_for_late_videos(self, now: float) -> None:
+        """An encoder outlives its Blender, and may still have been at work when the journal was read."""
+        if now - self._looked_at < LATE_LOOK_S or self._looked_at - self._opened_at > limits.HUNG_ENCODER_SECONDS:
+            return
+        self._looked_at = now
+        for recording in self._unfinished:
+            recording.settle()
+        self.save(*(each for each in self._unfinished if each.mac_state == "saved"))
+        self._unfinished = [each for each in self._unfinished if each.mac_state != "saved"]
+
     def move_to(self, blend_path: str, scene_name: str) -> None:
         """Follows a Save As or a renamed scene. Takes of earlier unsaved files have nothing to do with this one."""
         strangers = set() if self.identity[0] or not blend_path else self._inherited
@@ -108,5 +123,7 @@ class TakeBook:
         for recording in self.recordings.values():
             if recording.mac_state == "writing":
                 recording.settle()
+                if recording.mac_state == "failed":
+                    self._unfinished.append(recording)
             if recording.phone_state in PHONE_AT_WORK:
                 recording.fail_on_phone("phoneLeft")

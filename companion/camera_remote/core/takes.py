@@ -42,12 +42,17 @@ class Recording:
             size, seconds = 0, None
             failure = "folderUnwritable" if isinstance(error, PermissionError) else "fileMissing"
         if seconds is None or seconds < expected_s - SHORTFALL_S:
-            self.mac_state = "failed"
-            self.fail_on_phone(failure)
+            self.fail(failure)
             return
+        if self.mac_state == "failed":
+            self.fail_on_phone("noPhone")  # It came good after every phone had given it up.
         self.mac_state, self.duration_s, self.size_bytes = "saved", seconds, size
         if self.size_bytes > limits.PHONE_FILE_BYTES:
             self.phone_state, self.error_text, self.saver = "tooLarge", None, None
+
+    def fail(self, error_text: str) -> None:
+        self.mac_state = "failed"
+        self.fail_on_phone(error_text)
 
     def fail_on_phone(self, error_text: str) -> None:
         self.phone_state, self.error_text, self.saver = "failed", error_text, None

@@ -52,6 +52,7 @@ class Video:
         self._fps = context.fps()
         self._backlog = max(min(SPOOL_BYTES // (size[0] * size[1] * 4), SPOOL_PICTURES), 2)
         self._shown: Frame | None = None
+        self._was_stale = False
         self._pictures = 0
         self._frames = 0
         self._unordered = 0
@@ -70,13 +71,22 @@ class Video:
     def has_exited(self) -> bool:
         return self._child.exit_code is not None
 
+    @property
+    def has_lost_file(self) -> bool:
+        """Whether the file or its folder was removed. A drive that merely fails to answer may yet come back."""
+        try:
+            self._path.stat()
+        except OSError as error:
+            return isinstance(error, FileNotFoundError)
+        return False
+
     def advance(self, frames: int) -> None:
         """Brings the video up to that many frames."""
         due = frames - self._frames
         if due <= 0 or self.has_exited:
             return
         before = self._shown
-        is_stale = before is None or before.version != self._feed.version()
+        is_stale = self._was_stale = before is None or before.version != self._feed.version()
         # A still picture is sent again now and then, or a crash would lose all the time that it stood.
         is_wanted = is_stale or self._unordered + due > ORDER_S * self._fps
         is_backed_up = os.path.lexists(self._picture_path(self._pictures - self._backlog))
@@ -96,7 +106,9 @@ class Video:
 
     def end(self, frames: int) -> None:
         if self._shown:
-            self._repeat(max(frames - self._frames, 0), missed=self._shown.version != self._feed.version())
+            # A scene that changed up to the last draw is taken to have gone on changing during it.
+            is_stale = self._was_stale or self._shown.version != self._feed.version()
+            self._repeat(max(frames - self._frames, 0), missed=is_stale)
             self._order()
         self._child.end_input()
 

@@ -72,7 +72,10 @@ class Commands:
     def camera_set_record(self, id: str, record: bool) -> None:
         self._stage.cameras.get(id)
         self._recorder.refuse_during_take()
-        self._stage.record_ids = self._stage.record_ids | {id} if record else self._stage.record_ids - {id}
+        chosen = self._stage.record_ids | {id} if record else self._stage.record_ids - {id}
+        if len(chosen) > limits.RECORDED_CAMERAS:
+            raise Refusal("invalid", f"At most {limits.RECORDED_CAMERAS} cameras record at once", "tooManyRecording")
+        self._stage.record_ids = chosen
 
     def pose(self, camera_id: str, epoch: int, samples: list[tuple[Pose, float | None]]) -> None:
         self._studio.movement.receive(camera_id, epoch, [(pose, self._moment(t)) for pose, t in samples])

@@ -89,9 +89,9 @@ class Publisher:
             mirror.phone.notify("state", {"takes": [state.describe_take(self._studio, take) for take in takes]})
 
     def _read_signs(self) -> tuple[Any, ...]:
-        studio, stage, movement = self._studio, self._studio.stage, self._studio.movement
-        modes = (movement.is_off_mesh, movement.robot, stage.subject, stage.is_following, studio.transport.is_playing)
-        return stage.epoch, studio.settings.folder, *modes
+        studio, stage = self._studio, self._studio.stage
+        modes = (studio.movement.robot, stage.subject, stage.is_following, studio.transport.is_playing)
+        return stage.epoch, studio.settings.folder, state.describe_badge(studio), *modes
 
     def _changed_lists(self) -> dict[str, Any]:
         studio, book = self._studio, self._studio.library.book

@@ -49,6 +49,11 @@ class Recorder:
         self._settings = settings
         self._guard = FaultGuard()
 
+    @property
+    def is_unprotected(self) -> bool:
+        """Whether a crash would now cost the running take its motion."""
+        return self.running is not None and self.running.log.is_behind
+
     def folder(self) -> Path:
         return self._settings.video_folder(bpy.data.filepath)
 
@@ -115,11 +120,13 @@ class Recorder:
             self._settle_videos(live, lambda video: video.has_exited)
             if live.is_flush_due(now):
                 live.flush()
+                self._report_lost_files(live)
                 if live.elapsed > limits.TAKE_SECONDS or live.log.samples > limits.TAKE_SAMPLES:
                     self.stop(reason="tooLong")
                 elif any(is_nearly_full(Path(video.recording.path).parent) for video in live.videos):
                     self.stop(reason="diskFull")
 
+        self._library.book.look_for_late_videos(now)
         for live in list(self.finishing):
             waited = now - live.stopped_at
             heard_until = Moment(focus_clock.newest_t, focus_clock).since(live.rec) if focus_clock else None
@@ -175,6 +182,13 @@ class Recorder:
         for video in live.videos:
             with self._guard("drawing a video frame"):
                 video.advance(live.frames_due())
+
+    def _report_lost_files(self, live: LiveTake) -> None:
+        """Their encoders go on: a folder that was only moved still gets its video."""
+        for video in live.videos:
+            if video.recording.mac_state == "writing" and video.has_lost_file:
+                video.recording.fail("fileMissing")
+                self._library.book.save(video.recording)
 
     def _settle_videos(self, live: LiveTake, is_over: Callable[[Video], bool]) -> None:
         for video in [video for video in live.videos if is_over(video)]:

@@ -74,8 +74,14 @@ def describe_sections(studio: Studio) -> dict[str, Any]:
             "reviewTakeId": review and review.take_id,
         },
         "folder": {"path": str(studio.recorder.folder())},
-        "badge": "offMesh" if movement.is_off_mesh else None,
+        "badge": describe_badge(studio),
     }
+
+
+def describe_badge(studio: Studio) -> str | None:
+    if studio.recorder.is_unprotected:
+        return "noJournal"
+    return "offMesh" if studio.movement.is_off_mesh else None
 
 
 def describe_readout(stage: Stage) -> dict[str, Any]:
