@@ -59,8 +59,6 @@ test('a rigged camera in a centimetre scene follows exactly, and is as it was in
     await phone.call('scene.seek', {frame: 100});
     await blender.evaluate(`bpy.ops.wm.save_as_mainfile(filepath=${copy}, copy=True)`);
 
-    await until(async () => (await blender.evaluate('camera_state()')).lensMm === 35);
-
     const driven = await blender.evaluate('camera_state()');
 
     assertPose(driven, levelPose([100, 200, 300], 30));
@@ -118,6 +116,32 @@ test('a phone that acknowledges nothing gets two pictures and does not hold up t
     slow.notify('viewfinder.ack', {sequence: slow.pictures[1].sequence});
     await until(() => slow.pictures.length === 3);
     assert.deepEqual([slow.pictures[2].t, slow.pictures[2].jpeg], [0, camera.pictures.at(-1).jpeg]);
+});
+
+test('slow acknowledgements shrink the pictures, and a camera at rest gets one at full size', async () => {
+    await blender.open(RED_CARD);
+
+    const phone = await blender.join('director', {acknowledge: false});
+    const newestWidth = () => probeVideo(phone.pictures.at(-1).jpeg).width;
+    let steps = 0;
+
+    const acknowledgeLate = async () => {
+        await until(() => phone.pictures.length > 0);
+        await sleep(200);
+        await phone.call('ping');
+        await phone.call('ping');
+        phone.notify('viewfinder.ack', {sequence: phone.pictures.at(-1).sequence});
+    };
+
+    await phone.call('viewfinder.start', {maxWidth: 160});
+    await until(async () => {
+        phone.sendPoses([levelPose([++steps / 100, 0, 0])]);
+        await acknowledgeLate();
+
+        return newestWidth() < 160;
+    });
+    await until(() => acknowledgeLate().then(() => newestWidth() === 160));
+    assert.ok(phone.pictures.some(({jpeg}) => probeVideo(jpeg).width < 160));
 });
 
 test('a take gives a silent, upright H.264 video of its length, which the phone downloads and reports on', async () => {

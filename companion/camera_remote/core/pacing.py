@@ -90,7 +90,7 @@ class PictureWindow:
 class DrawScale:
     """A scene that draws slowly gets smaller pictures, but only as far as that makes it faster."""
 
-    SLOW_S = 0.08
+    SLOW_S = 0.1
     WORTHWHILE = 0.85
     DRAWS = 5
 

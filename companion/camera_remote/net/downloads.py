@@ -13,7 +13,7 @@ from ..core.errors import Refusal
 if TYPE_CHECKING:
     from .server import Server
 
-CHUNK_BYTES = 1024 * 1024
+CHUNK_BYTES = 256 * 1024  # A pose may wait behind a few of these.
 
 
 class Download(StaticFileHandler):

@@ -24,7 +24,9 @@ from .rpc import Request
 DEFAULT_PORT = 8765
 PORTS_TO_TRY = 20
 STEP_S = 0.001
-DOWNLOAD_STEP_S = 0.004
+DOWNLOAD_SHARE = 0.25
+SHORT_ABSENCE_S = 0.01
+LONGEST_DOWNLOAD_STEP_S = 0.02
 
 
 class Host(Protocol):
@@ -73,7 +75,7 @@ class Server:
         self.phones: dict[str, Phone] = {}
         self.downloaded_at = -1.0
         self.is_closing = False
-        self.stepped_at = self.listening_since = clocks.now()
+        self.stepped_at = self.listening_since = self._owed_until = clocks.now()
         self._unpaired: list[Phone] = []
         self._known_peers: dict[str, str] = {}
         self._last_clocks: dict[str, clocks.PhoneClock] = {}
@@ -90,9 +92,12 @@ class Server:
         return clocks.now() - self.downloaded_at < 0.5
 
     def step(self) -> None:
-        """Reads and answers for a millisecond, or a little longer during a download."""
+        """Reads and answers for a millisecond. After a slow draw, a download gets a share of that time first."""
         self.listening_since = clocks.now()
-        timer = self.loop.call_later(DOWNLOAD_STEP_S if self.is_downloading else STEP_S, self.loop.stop)
+        absence = self.listening_since - self.stepped_at - SHORT_ABSENCE_S
+        owed = min(absence * DOWNLOAD_SHARE, LONGEST_DOWNLOAD_STEP_S) if self.is_downloading else 0
+        self._owed_until = self.listening_since + owed
+        timer = self.loop.call_later(max(owed, STEP_S), self.loop.stop)
         try:
             self.loop.run_forever()
         finally:
@@ -102,7 +107,7 @@ class Server:
 
     def end_step(self) -> None:
         """For a handler whose message should take effect now, and not when the step's time is up."""
-        if not self.is_closing:
+        if not self.is_closing and clocks.now() > self._owed_until:
             self.loop.stop()
 
     def flush(self) -> None:

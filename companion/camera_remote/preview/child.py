@@ -13,6 +13,11 @@ import bpy
 
 WORKERS = Path(__file__).with_name("workers")
 
+# More threads gain a child little, and take the processor from the drawing. The video codec keeps its own.
+FLAGS = ("--background", "--factory-startup", "-noaudio", "--threads", "1", "--python-exit-code", "1")
+# Blender's allocator on Linux would return each frame's buffers to the system, which doubles the cost of the next.
+KEEP_MEMORY = {"MALLOC_CONF": "dirty_decay_ms:-1,oversize_threshold:0"}
+
 
 class Child:
     """A background Blender that runs one worker script. Pictures reach it as files, and orders as lines.
@@ -22,14 +27,14 @@ class Child:
 
     def __init__(self, script: str, **options: Any) -> None:
         self.spool = Path(tempfile.mkdtemp(prefix="camera-remote-"))
-        command = [bpy.app.binary_path, "--background", "--factory-startup", "-noaudio", "--python-exit-code", "1"]
+        job = json.dumps({"spool": str(self.spool), **options})
         try:
             self._process = subprocess.Popen(
-                [*command, "--python", str(WORKERS / script)],
+                [bpy.app.binary_path, *FLAGS, "--python", str(WORKERS / script)],
                 stdin=subprocess.PIPE,
                 stdout=subprocess.DEVNULL,
                 bufsize=0,
-                env={**os.environ, "CAMERA_REMOTE_JOB": json.dumps({"spool": str(self.spool), **options})},
+                env={**os.environ, **KEEP_MEMORY, "CAMERA_REMOTE_JOB": job},
                 # Out of reach of a signal to Blender's process group, and of its console on Windows.
                 start_new_session=True,
                 creationflags=getattr(subprocess, "CREATE_NO_WINDOW", 0),
