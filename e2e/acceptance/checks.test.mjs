@@ -8,7 +8,8 @@ import {operate} from '../support/steps.mjs';
 import {until} from '../support/until.mjs';
 import {probeVideo} from '../support/video.mjs';
 import {CAMERA_START, shareBlender, SMALL_SET} from '../support/screens/desk.mjs';
-import {assertNear, cameraReaches, distance} from '../support/screens/measure.mjs';
+import {assertNear, distance} from '../support/poses.mjs';
+import {cameraReaches} from '../support/screens/measure.mjs';
 import {assertAbsent, disabled, enabled, shareBrowser} from '../support/screens/operator.mjs';
 import {standInFor} from '../support/screens/servers.mjs';
 

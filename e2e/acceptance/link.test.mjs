@@ -5,7 +5,8 @@ import {test} from 'node:test';
 import {until} from '../support/until.mjs';
 import {probeVideo} from '../support/video.mjs';
 import {shareBlender} from '../support/screens/desk.mjs';
-import {assertNear, cameraReaches} from '../support/screens/measure.mjs';
+import {assertNear} from '../support/poses.mjs';
+import {cameraReaches} from '../support/screens/measure.mjs';
 import {disabled, enabled, shareBrowser} from '../support/screens/operator.mjs';
 import {relayFor, standInFor} from '../support/screens/servers.mjs';
 
@@ -56,6 +57,23 @@ test('through a stall and a drop the take runs on, the controls are off, and rol
     assertNear(keys.at(-1).position, [0, -5, 1.6]);
     assert.deepEqual(await app.savedPhotos(1), desk.videos());
     assert.ok(probeVideo(path.join(desk.folder, 'set_Main_T001.mp4')).durationS > shownSeconds - 0.1);
+});
+
+test('a phone whose claim comes second is told so, and can take another role', async (t) => {
+    const desk = await openDesk();
+    const wifi = await relayFor(t, desk);
+    const late = await launchApp();
+
+    await late.connect(wifi);
+    await enabled(late.button('roles.names.camera'));
+    wifi.stall();
+    await late.press('roles.names.camera');
+    await join(desk, 'camera');
+    wifi.restore();
+
+    await late.sees('refusals.roleTaken');
+    await disabled(late.button('roles.names.camera'));
+    await late.chooseRole('focus');
 });
 
 test('after five tries the app stops, and Try again brings the role back', async (t) => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {writeFileSync} from 'node:fs';
 import {test} from 'node:test';
+import {relayFor} from '../support/screens/servers.mjs';
 import {until} from '../support/until.mjs';
 import {metresApart, onFactoryScene} from './shoot.mjs';
 
@@ -74,6 +75,21 @@ test('a tap focuses on the subject, says when it leaves the sharp zone, and can 
     await phone.walk({forward: 1});
     await cameraWith({focusDistanceM: 10});
     await app.text('optics.subjectSharp', {name: 'Cube'}).waitFor();
+});
+
+test('Follow, switched on while a tap is still on its way, holds for that subject', async (context) => {
+    const wifi = await relayFor(context, blender.desk);
+    const app = await blender.direct({}, wifi);
+    const {picture, toggle} = controlsOf(app);
+
+    await app.phone.waitFor(({picturesShown}) => picturesShown > 0);
+    wifi.stall();
+    await app.phone.tap(picture);
+    await toggle('optics.followFocus').tap();
+    wifi.restore();
+    await cameraWith({focusDistanceM: 6});
+    await blender.evaluate('bpy.data.objects["Cube"].location.y = 5');
+    await cameraWith({focusDistanceM: 11});
 });
 
 test('a rack between two marks is keyed, eased, over its set time', async () => {

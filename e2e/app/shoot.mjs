@@ -15,7 +15,7 @@ export const onFactoryScene = (build = '') => {
 
     const blender = {
         launchApp,
-        direct: (options) => join(blender.desk, 'director', options),
+        direct: (options, through = blender.desk) => join(through, 'director', options),
         evaluate: (source) => blender.desk.evaluate(source),
         camera: () => blender.evaluate('camera_state()'),
         cameraWhere: (condition) => until(() => blender.camera().then((state) => condition(state) && state)),

@@ -3,6 +3,8 @@ import {glMatrix, quat, vec3} from 'gl-matrix';
 
 glMatrix.setMatrixArrayType(Array);
 
+export const MILLIMETRE = 0.001;
+
 /** Level and looking along +Y, then turned left by `panDeg`. */
 export const levelPose = (position, panDeg = 0) => ({
     position,
@@ -20,11 +22,14 @@ export const poseError = (actual, expected) => {
     return {metres: vec3.distance(actual.position, expected.position), degrees: (360 / Math.PI) * Math.atan2(Math.hypot(x, y, z), Math.abs(w))};
 };
 
-export const assertPose = (actual, expected, {metres = 0.001, degrees = 0.01} = {}) => {
+export const assertPose = (actual, expected, {metres = MILLIMETRE, degrees = 0.01} = {}) => {
     const error = poseError(actual, expected);
 
     assert.ok(error.metres <= metres && error.degrees <= degrees, `${JSON.stringify(actual)} is ${JSON.stringify(error)} from ${JSON.stringify(expected)}`);
 };
 
-export const assertNear = (actual, expected, tolerance) =>
-    assert.ok(Math.abs(actual - expected) <= tolerance, `${actual} is not within ${tolerance} of ${expected}`);
+/** Between two numbers or two points. */
+export const distance = (a, b) => Math.hypot(...[a].flat().map((value, axis) => value - [b].flat()[axis]));
+
+export const assertNear = (actual, expected, tolerance = MILLIMETRE) =>
+    assert.ok(distance(actual, expected) <= tolerance, `${actual} is not within ${tolerance} of ${expected}`);

@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid';
 import {link, transfers} from '../link/Session';
 import {movement, optics} from '../shoot/Shoot';
 import {announced, attempt} from './notice';
-import {selectIsFollowing, selectMode, selectSubject} from './selectors';
+import {selectIsFollowing, selectMode, selectSettings, selectSubject} from './selectors';
 import {settingsChanged} from './settings';
 
 const NEW_SEGMENT = {segmentSeconds: 2, curve: 'linear'};
@@ -30,8 +30,18 @@ export const followTerrain = (terrain) => async (dispatch) => (await dispatch(se
 const unlessMissed = (error) => (error.reason === 'notFound' ? null : Promise.reject(error));
 
 // Resolves to what was hit, or to null.
-export const focusAt = (point) => (dispatch, getState) =>
-    dispatch(attempt(optics.focusAt({...point, follow: selectIsFollowing(getState())}).catch(unlessMissed)));
+export const focusAt = (point) => async (dispatch, getState) => {
+    const wishAtTap = selectSettings(getState()).followFocus;
+    const hit = await dispatch(attempt(optics.focusAt({...point, follow: selectIsFollowing(getState())}).catch(unlessMissed)));
+    const {followFocus} = selectSettings(getState());
+
+    // Follow was switched while the tap was on its way.
+    if (hit && followFocus !== wishAtTap) {
+        dispatch(send('subject.follow', {follow: followFocus}));
+    }
+
+    return hit;
+};
 
 export const setFollowFocus = (follow) => (dispatch, getState) => {
     dispatch(settingsChanged({followFocus: follow}));

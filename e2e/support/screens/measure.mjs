@@ -1,13 +1,5 @@
-import assert from 'node:assert/strict';
+import {distance, MILLIMETRE} from '../poses.mjs';
 import {until} from '../until.mjs';
-
-const MILLIMETRE = 0.001;
-
-/** Between two numbers or two points. */
-export const distance = (a, b) => Math.hypot(...[a].flat().map((value, axis) => value - [b].flat()[axis]));
-
-export const assertNear = (actual, expected, tolerance = MILLIMETRE) =>
-    assert.ok(distance(actual, expected) <= tolerance, `${actual} is not within ${tolerance} of ${expected}`);
 
 /** Waits until Blender's camera has these values, such as `{position, lensMm}`. */
 export const cameraReaches = async (desk, values, name) => {

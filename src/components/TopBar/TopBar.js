@@ -42,6 +42,7 @@ export const TopBar = () => {
                     onPress={() => setIsChoosingMode(true)}
                 />
             )}
+            {isPortrait && <View style={styles.lineBreak} />}
             <Badge style={styles.badge} />
             {isChoosingMode && <ModeDialog onClose={() => setIsChoosingMode(false)} />}
         </View>
@@ -50,7 +51,9 @@ export const TopBar = () => {
 
 const styles = StyleSheet.create({
     bar: {flexDirection: 'row', gap: SPACE.tight},
-    wraps: {flexWrap: 'wrap'},
+    wraps: {flexWrap: 'wrap', rowGap: SPACE.tight / 2},
+    // The badge grows with its results. On a row of its own, it never moves the tools below it.
+    lineBreak: {width: '100%'},
     chip: {flexShrink: 1, maxWidth: sized(150), paddingHorizontal: SPACE.medium},
     badge: {marginLeft: 'auto'},
 });
