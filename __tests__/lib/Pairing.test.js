@@ -129,6 +129,7 @@ describe('typed fields', () => {
         [`\u202aws://192.168.1.20:8765/?token=${TOKEN}\u202c`, '1', 'AAAAAAAA'],
         ['１９２。１６８．１．２０', '８７６５', 'ｋ７ｍ２－ｑ９ｘ０'],
         ['192,168,1,20', '', TOKEN],
+        ['192.168.1.20 8765', '1', TOKEN],
         ['192.168.001.020', '', TOKEN],
     ])('%j, %j and %j read as clean input does', (host, port, code) => {
         expect(parseManualEntry({host, port, code})).toEqual(CLEAN);

@@ -56,7 +56,13 @@ def test_handlers_get_clean_values_and_nothing_else():
 
 @pytest.mark.parametrize(
     ("name", "detail"),
-    [(" \u200b", "nameBlank"), ("가" * 41, "nameTooLong"), ("a\nb", "nameCharacters"), ("a\0", "nameCharacters")],
+    [
+        (" \u200b", "nameBlank"),
+        ("\u3164\ufe0f", "nameBlank"),
+        ("가" * 41, "nameTooLong"),
+        ("a\nb", "nameCharacters"),
+        ("a\0", "nameCharacters"),
+    ],
 )
 def test_a_bad_name_is_refused_with_the_cause(name, detail):
     assert refusal_of("camera.add", {"id": "a", "name": name}) == ("invalid", detail)

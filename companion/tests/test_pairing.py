@@ -29,15 +29,22 @@ def test_local_addresses_are_the_apps(vectors):
     ("real", "others"),
     [
         ("wlp3s0", ["docker0", "tun0", "virbr0"]),
+        ("enp3s0", ["cscotun0", "CloudflareWARP", "incusbr0", "docker0"]),
+        ("Intel(R) Ethernet Connection I219-V", ["Mullvad Tunnel", "SonicWall NetExtender Adapter"]),
         ("en0", ["utun4", "bridge100", "vmnet8"]),
         ("Realtek PCIe GbE Family Controller", ["Hyper-V Virtual Ethernet Adapter", "TAP-Windows Adapter V9"]),
     ],
 )
 def test_the_real_network_leads(real, others):
     adapters = [("lo", "127.0.0.1"), ("eth9", "203.0.113.4")]
-    adapters += [(name, f"192.168.{index}.1") for index, name in enumerate(others)]
+    adapters += [(name, f"192.168.{index}.2") for index, name in enumerate(others)]
     hosts = rank_hosts([*adapters, (real, "10.0.0.7")])
     assert (hosts[0], len(hosts)) == ("10.0.0.7", len(others) + 1)
+
+
+def test_a_network_on_a_virtual_switch_leads_the_virtual_machines():
+    machines = [(f"VMware Virtual Ethernet Adapter for VMnet{index}", f"192.168.{index}.1") for index in range(8)]
+    assert rank_hosts([*machines, ("Hyper-V Virtual Ethernet Adapter #2", "10.0.0.7")])[0] == "10.0.0.7"
 
 
 def test_the_qr_text(pairing):

@@ -141,6 +141,8 @@ test('guessing is cut off over both doors, while a paired phone comes back and d
 
     await until(async () => (await get(route, {Authorization: 'Bearer AAAAAAAA'})).status === 429);
     await until(() => stranger.hello({token: 'AAAAAAAA', deviceId: 'stranger'}).catch(({data}) => data.reason === 'rateLimited'));
+    // Leaving out the device does not pass for a download by the paired phone.
+    await until(() => stranger.hello({token: blender.token}).catch(({data}) => data.reason === 'rateLimited'));
 
     phone = await connectClient(blender, {deviceId: phone.deviceId});
     assert.equal(phone.state.roles.mine, 'director');

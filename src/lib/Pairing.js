@@ -8,6 +8,7 @@ const CODE = /^[0-9A-HJKMNP-TV-Z]{8}$/;
 // React Native's URL class finds no host in a ws:// link.
 const LINK = /^(?:([a-z]+):\/\/)?([^/?#]*)[^?#]*(?:\?([^#]*))?/i;
 const HOST_AND_PORT = /^(\[.*\]|[^:]*):([^:]*)$/;
+const SPACE_BEFORE_PORT = /^([^:]*[^:\s])\s+(\d{4,5})\s*$/;
 
 const splitLink = (text) => {
     const [, scheme = '', authority, query = ''] = LINK.exec(text);
@@ -70,7 +71,7 @@ export const parsePairingText = (text) => {
 
 // A port or a code inside the host field is newer than what the other two fields remember, so it wins.
 export const parseManualEntry = (entry) => {
-    const link = splitLink(tidy(entry.host));
+    const link = splitLink(tidy(entry.host?.replace(SPACE_BEFORE_PORT, '$1:$2')));
     const {hosts, error} = link.hosts[0] ? readHosts(link.hosts.map(tidyHost)) : {error: 'hostMissing'};
     const port = readPort(link.port || tidy(entry.port) || DEFAULT_PORT);
     const code = link.code || tidy(entry.code);

@@ -12,6 +12,7 @@ from typing import Any
 from . import checks, limits
 from .errors import Refusal
 
+_FILLERS = "\u115f\u1160\u2800\u3164\uffa0"  # Hangul and Braille characters that show as nothing.
 _any_text = checks.text(limits.MESSAGE_BYTES, 0)
 
 
@@ -33,7 +34,7 @@ def file_names(folder: Path) -> set[str]:
 
 def clean_name(field: str, value: Any) -> str:
     name = composed(_any_text(field, value)).strip()
-    if all(unicodedata.category(character) in ("Cf", "Zs") for character in name):
+    if all(unicodedata.category(character) in ("Cf", "Zs", "Mn") or character in _FILLERS for character in name):
         raise Refusal("invalid", "The name is blank", "nameBlank")
     if len(name) > limits.NAME_LENGTH:
         raise Refusal("invalid", f"A name has at most {limits.NAME_LENGTH} characters", "nameTooLong")

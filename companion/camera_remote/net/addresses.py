@@ -9,7 +9,7 @@ from collections.abc import Iterable
 import ifaddr
 
 LOOPBACK = "127.0.0.1"
-MOST_IN_QR = 4
+MOST_IN_QR = 6
 
 _LOCAL = [
     ipaddress.ip_network(network)
@@ -20,9 +20,12 @@ _LOCAL = [
 ]
 _VIRTUAL = re.compile(
     r"^(docker|br-|bridge|veth|virbr|vmnet|vnic|vbox|lx[cd]|cni|podman|u?tun|tap|wg|ppp|ipsec|zt|feth|awdl|llw)"
-    r"|virtual|vmware|hyper-v|wsl|vpn|wireguard|wintun|tailscale|zerotier|nordlynx|anyconnect|parallels|bluetooth",
+    r"|virtual|vmware|hyper-v|wsl|vpn|wireguard|wintun|tailscale|zerotier|nordlynx|anyconnect|parallels|bluetooth"
+    r"|tunnel|loopback",
     re.IGNORECASE,
 )
+# VPNs have names without number, so one that is not known ranks behind a name that hardware has.
+_WIRED = re.compile(r"^(en|eth|bond)|ethernet|gbe|gigabit", re.IGNORECASE)
 _WIRELESS = re.compile(r"^(wl|en0$)|wi-?fi|wireless|802\.11", re.IGNORECASE)
 
 
@@ -38,9 +41,11 @@ def is_local(address: str) -> bool:
 def rank_hosts(adapters: Iterable[tuple[str, str]]) -> list[str]:
     """From (adapter name, IPv4 address) pairs: real networks first, then VPNs, containers and virtual machines."""
 
-    def doubt(adapter: tuple[str, str]) -> tuple[bool, bool, bool]:
+    def doubt(adapter: tuple[str, str]) -> tuple[bool, ...]:
         name, address = adapter
-        return bool(_VIRTUAL.search(name)), address.startswith("169.254."), not _WIRELESS.search(name)
+        is_gateway = address.endswith(".1")  # As a computer is to its own virtual machines.
+        is_virtual, is_unassigned = bool(_VIRTUAL.search(name)), address.startswith("169.254.")
+        return is_virtual, is_unassigned, not _WIRELESS.search(name), is_gateway, not _WIRED.search(name)
 
     usable = [(name, address) for name, address in adapters if is_local(address) and not address.startswith("127.")]
     return list(dict.fromkeys(address for _, address in sorted(usable, key=doubt)))[:MOST_IN_QR] or [LOOPBACK]

@@ -114,7 +114,7 @@ class Phone(WebSocketHandler):
     def _pair(self, params: dict[str, Any]) -> None:
         if self.device_id:
             raise Refusal("invalid", "This socket has already said hello")
-        self._server.check_code(params.get("token"), self.request.remote_ip or "", params.get("deviceId"))
+        self._server.check_code(params.get("token"), self.request.remote_ip or "", params.get("deviceId") or "")
         if params.get("protocol") != PROTOCOL or params["protocol"] is True:
             raise Refusal("incompatible", f"This companion speaks protocol {PROTOCOL}")
         self._server.pair(self, check_call("hello", params, None)["device_id"])
