@@ -60,16 +60,21 @@ test('next day the takes are listed, a lost camera is rebuilt, and the numbering
     assert.deepEqual(readdirSync(path.join(home, 'Camera Remote')), ['street_Camera_T001.mp4', 'street_Camera_T002.mp4']);
 });
 
-test('the launcher prints its READY line, and SIGTERM ends what it started', async () => {
-    const launcher = spawn(process.execPath, [fileURLToPath(new URL('../../scripts/companion.mjs', import.meta.url)), '--port', '0']);
-    const [line] = await once(createInterface(launcher.stdout), 'line');
-    const [, host, port, token] = line.match(/^READY ws:\/\/(127\.0\.0\.1):(\d+)\/\?token=([0-9A-Z]{8})$/);
-    const phone = await connectClient({host, port, token});
+for (const [command, ...args] of [
+    ['node', 'scripts/companion.mjs'],
+    ['npm', 'run', '--silent', 'companion', '--'],
+]) {
+    test(`the launcher prints its READY line, and SIGTERM to ${command} ends what it started`, async () => {
+        const launcher = spawn(command, [...args, '--port', '0'], {cwd: fileURLToPath(new URL('../..', import.meta.url))});
+        const [line] = await once(createInterface(launcher.stdout), 'line');
+        const [, host, port, token] = line.match(/^READY ws:\/\/(127\.0\.0\.1):(\d+)\/\?token=([0-9A-Z]{8})$/);
+        const phone = await connectClient({host, port, token});
 
-    launcher.kill();
-    await Promise.all([once(launcher, 'exit'), phone.closed]);
-    await assert.rejects(openClient({host, port}), {code: 'ECONNREFUSED'});
-});
+        launcher.kill();
+        await Promise.all([once(launcher, 'close'), phone.closed]);
+        await assert.rejects(openClient({host, port}), {code: 'ECONNREFUSED'});
+    });
+}
 
 test('Stop goes through while poses stream, and leaves a rigged camera as it was', async (t) => {
     const blender = await startCompanion({setup: 'bpy.context.scene.camera.parent = bpy.data.objects["Cube"]'});
