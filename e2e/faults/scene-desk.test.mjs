@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {mkdirSync, renameSync} from 'node:fs';
 import path from 'node:path';
 import {test} from 'node:test';
 import {assertPose, levelPose} from '../support/poses.mjs';
@@ -200,20 +201,47 @@ test('an undo after Stop does not bring back a step in which the phone had the c
     assert.deepEqual(after, before);
 });
 
-test('the takes of a file that was moved and renamed are still listed, and the numbering goes on', async () => {
+test('the takes and videos of a project that was moved and renamed are found, and the numbering goes on', async (context) => {
+    const [project, moved] = ['project', 'moved'].map((name) => path.join(blender.scratch, name));
+    const recordInto = (folder) => blender.evaluate(`service.settings.update(folder=${JSON.stringify(folder)})`);
+
     await openRig();
+    await recordInto('');
+    context.after(() => recordInto(blender.folder));
+    mkdirSync(project);
+    await blender.evaluate(`bpy.ops.wm.save_as_mainfile(filepath=${scratchFile(blender, 'project/set.blend')})`);
 
     const {phone} = await startTake();
     const {id, keyedCamera} = await phone.finishTake();
-    const moved = scratchFile(blender, 'elsewhere/moved.blend');
 
-    await blender.evaluate(`import os\nbpy.ops.wm.save_mainfile()\nos.renames(bpy.data.filepath, ${moved})\nbpy.ops.wm.read_homefile()`);
+    await blender.evaluate('bpy.ops.wm.save_mainfile()\nbpy.ops.wm.read_homefile()');
     await until(() => !phone.take(id));
-    await blender.evaluate(`bpy.ops.wm.open_mainfile(filepath=${moved})`);
+    renameSync(project, moved);
+    renameSync(path.join(moved, 'set.blend'), path.join(moved, 'final.blend'));
+    await blender.evaluate(`bpy.ops.wm.open_mainfile(filepath=${scratchFile(blender, 'moved/final.blend')})`);
     await until(() => phone.take(id));
-    assert.deepEqual([phone.take(id).keyedCamera, phone.recordingsOf(id)[0].macState], [keyedCamera, 'saved']);
+
+    const route = `http://${blender.host}:${blender.port}/recordings/${phone.recordingsOf(id)[0].id}`;
+    const {status} = await fetch(route, {method: 'HEAD', headers: {Authorization: `Bearer ${blender.token}`}});
+
+    assert.deepEqual([phone.take(id).keyedCamera, status], [keyedCamera, 200]);
     assert.equal((await phone.call('rec.start')).take.index, 2);
     await phone.finishTake();
+});
+
+test('the takes of a saved scene that is then deleted do not turn up in another', async () => {
+    await openRig();
+
+    const {phone} = await startTake();
+    const {id} = await phone.finishTake();
+
+    await blender.evaluate(`
+        bpy.context.window_manager.windows[0].scene = other = bpy.data.scenes.new('Other')
+        bpy.ops.wm.save_mainfile()
+        bpy.data.scenes.remove(scene)
+    `);
+    await until(() => phone.state.scene.name === 'Other');
+    assert.equal(phone.take(id), undefined);
 });
 
 test('a take that began before frame 0 keeps its keys, and the range starts as early as Blender allows', async () => {

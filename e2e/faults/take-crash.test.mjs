@@ -8,10 +8,11 @@ import {startCompanion} from '../support/companion.mjs';
 import {assertNear} from '../support/poses.mjs';
 import {until} from '../support/until.mjs';
 import {probeVideo} from '../support/video.mjs';
-import {assertWalkKeyed, needsSignals, processOf, startWalk} from './mishaps.mjs';
+import {assertWalkKeyed, encoderOf, needsSignals, processOf, startWalk} from './mishaps.mjs';
 
 const home = mkdtempSync(path.join(tmpdir(), 'camera-remote-test-'));
 const [profile, scene, data] = ['profile', 'street.blend', 'profile/datafiles/camera_remote'].map((name) => path.join(home, name));
+const IS_ENCODING = "from camera_remote.ui.service import service\nnot (service.companion.studio.recorder.running.videos[0]._child.spool / '1.tif').exists()";
 let blender;
 
 // With a process group of its own, as a terminal gives it.
@@ -36,16 +37,26 @@ const damageStoredData = () => {
     }
 };
 
-for (const [mishap, strike, stillS] of [
-    ['Blender is killed', (pid) => process.kill(pid, 'SIGKILL'), 0],
-    ['its terminal closes while the camera stands still', (pid) => process.kill(-pid, 'SIGHUP'), 2],
-]) {
+const logOut = async (pid) => [await encoderOf(blender), pid].forEach((each) => process.kill(each, 'SIGTERM'));
+
+const MISHAPS = [
+    {mishap: 'Blender is killed', strike: (pid) => process.kill(pid, 'SIGKILL')},
+    {mishap: 'its terminal closes while the camera stands still', strike: (pid) => process.kill(-pid, 'SIGHUP'), stillS: 2},
+    {mishap: 'the user logs out from a scene that was never saved under its name', strike: logOut, unsaved: "bpy.context.scene.name = 'Night'"},
+];
+
+for (const {mishap, strike, stillS = 0, unsaved = 'None'} of MISHAPS) {
     test(`when ${mishap}, the video plays and the take comes back from a torn journal`, needsSignals, async () => {
+        await blender.evaluate(unsaved);
+
         const [today, pid] = [await connectClient(blender, {role: 'director'}), await processOf(blender)];
         const walk = await startWalk(today);
         const startedBy = performance.now();
 
+        await today.call('aperture', {fStop: 2});
         await walk.onFor(2);
+        // Until then the encoder may not have started.
+        await until(() => blender.evaluate(IS_ENCODING));
         await until(() => performance.now() > startedBy + (2 + stillS) * 1000);
 
         // Two answers, so that a whole tick lies between this moment and the end.
@@ -54,7 +65,7 @@ for (const [mishap, strike, stillS] of [
         await blender.evaluate('None');
         await today.call('ping');
         await blender.evaluate('None');
-        strike(pid);
+        await strike(pid);
         await blender.exited;
         await blender.stop();
         damageStoredData();
@@ -71,6 +82,7 @@ for (const [mishap, strike, stillS] of [
 
         await phone.call('take.rebuild', {id: walk.take.id});
         await assertWalkKeyed(blender, phone.take(walk.take.id), walk.seconds() - 1);
+        assert.deepEqual(await blender.evaluate(`[camera_state('${walk.take.name}')[name] for name in ('fStop', 'useDof')]`), [2, true]);
         await phone.leave();
         assert.doesNotMatch(blender.output(), /Traceback/);
     });

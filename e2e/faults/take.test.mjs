@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {spawnSync} from 'node:child_process';
-import {chmodSync, existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync} from 'node:fs';
+import {appendFileSync, chmodSync, existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {after, test} from 'node:test';
@@ -195,6 +195,40 @@ test('a disk that fills stops the take in time, and one that is full at a stroke
     assert.deepEqual(readFileSync(first.file), kept);
 });
 
+test('a temporary folder that fills stops the take, saved', needsDisk, async (context) => {
+    const [temporary, filler] = ['temporary', 'filler'].map((name) => path.join(disk, name));
+
+    rmSync(filler, {force: true});
+    mkdirSync(temporary);
+    context.after(() => blender.evaluate('tempfile.tempdir = None'));
+    await blender.evaluate(`import tempfile\ntempfile.tempdir = ${JSON.stringify(temporary)}`);
+
+    const {phone, folder} = await setUp();
+    const {walk, file} = await startEncodedWalk(phone, folder);
+
+    await until(() => {
+        assert.throws(() => appendFileSync(filler, Buffer.alloc(3e6)), {code: 'ENOSPC'});
+
+        return phone.take(walk.take.id).state !== 'recording';
+    });
+    await assertEndedSaved(phone, walk, file, 'diskFull');
+});
+
+test('a folder that Blender would take for another is refused, and the longest that is allowed works', needsSignals, async () => {
+    const {phone, folder} = await setUp();
+    const long = path.join(folder, ...Array(9).fill('x'.repeat(99)));
+
+    for (const misread of [path.join(folder, 'a\\b'), long]) {
+        await recordInto(misread);
+        await assertRefused(phone.call('rec.start'), 'failed', 'folderName');
+    }
+
+    assert.deepEqual(readdirSync(folder), ['earlier.mp4']);
+    await recordInto(long.slice(0, 875));
+    await phone.call('rec.start');
+    assert.equal(phone.recordingsOf((await phone.finishTake()).id)[0].macState, 'saved');
+});
+
 for (const [limit, value, endReason] of [
     ['FREE_DISK_BYTES', 1e18, 'diskFull'],
     ['TAKE_SAMPLES', 1, 'tooLong'],
@@ -208,6 +242,18 @@ for (const [limit, value, endReason] of [
         await assertEndedSaved(phone, walk, path.join(folder, phone.recordingsOf(walk.take.id)[0].fileName), endReason);
     });
 }
+
+test('a take ends saved at its longest length', async (context) => {
+    const {phone} = await setUp();
+
+    await setLimit(context, blender, 'TAKE_SECONDS', 1);
+
+    const {take} = await phone.call('rec.start');
+
+    await until(() => phone.take(take.id).state === 'done');
+    assert.deepEqual([phone.take(take.id).endReason, phone.recordingsOf(take.id)[0].macState], ['tooLong', 'saved']);
+    assert.equal(await blender.evaluate(`len(keys_of('${phone.take(take.id).keyedCamera}'))`), 25);
+});
 
 test('a journal that cannot be written costs no take, and catches up once it can', needsSignals, async () => {
     const {phone} = await setUp();

@@ -68,7 +68,7 @@ export const en = {
         entryErrors: {
             hostMissing: 'Type the address that Blender shows.',
             hostInvalid: 'This is not an address. It looks like 192.168.1.20 or studio.local.',
-            publicAddress: 'This address is on the internet. Use the computer’s local address.',
+            publicAddress: 'Only a local address or a .local name works here. Use the address that Blender shows.',
             portInvalid: 'Use a number from 1 to 65535.',
             codeMissing: 'Type the code beside the QR code.',
             codeInvalid: 'The code has 8 letters and digits.',
@@ -352,6 +352,7 @@ export const en = {
         outOfRange: 'That value is out of range.',
         needsTwoPoses: 'A run needs at least 2 poses.',
         tooManyRecording: 'At most 16 cameras can record at once.',
+        folderName: 'Blender cannot write to this folder: its path is too long or has a backslash. Choose another.',
         linkedCamera: 'This camera is linked from another file and cannot be changed here.',
         recording: 'Not while recording. Tap STOP first.',
         saving: 'Not while a take is saving.',

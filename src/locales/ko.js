@@ -69,7 +69,7 @@ export const ko = {
         entryErrors: {
             hostMissing: 'Blender에 표시된 주소를 입력하세요.',
             hostInvalid: '주소 형식이 아닙니다. 예: 192.168.1.20, studio.local',
-            publicAddress: '인터넷 주소입니다. 컴퓨터의 로컬 주소를 입력하세요.',
+            publicAddress: '로컬 주소나 .local 이름만 쓸 수 있습니다. Blender에 표시된 주소를 입력하세요.',
             portInvalid: '1~65535 사이의 숫자를 입력하세요.',
             codeMissing: 'QR 코드 옆의 코드를 입력하세요.',
             codeInvalid: '코드는 영문과 숫자 8자리입니다.',
@@ -353,6 +353,7 @@ export const ko = {
         outOfRange: '범위를 벗어난 값입니다.',
         needsTwoPoses: '실행하려면 포즈가 2개 이상 필요합니다.',
         tooManyRecording: '한 번에 최대 16대의 카메라만 녹화할 수 있습니다.',
+        folderName: '경로가 너무 길거나 역슬래시가 있어 Blender가 이 폴더에 저장할 수 없습니다. 다른 폴더를 고르세요.',
         linkedCamera: '다른 파일에서 링크된 카메라여서 여기에서는 바꿀 수 없습니다.',
         recording: '녹화 중에는 할 수 없습니다. 먼저 STOP을 누르세요.',
         saving: '테이크를 저장하는 동안에는 할 수 없습니다.',

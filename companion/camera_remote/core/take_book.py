@@ -1,5 +1,6 @@
 from __future__ import annotations
 
+from collections.abc import Callable
 from contextlib import suppress
 from dataclasses import asdict
 from pathlib import Path
@@ -99,6 +100,14 @@ class TakeBook:
         self.identity = (blend_path, scene_name)
         self._journal = Journal(self.folder / "takes", *self.identity)
         self.save(*takes, *(recording for take in takes for recording in self.recordings_of(take)))
+
+    def adopt(self, origin: tuple[str, str], is_wanted: Callable[[Take], bool]) -> None:
+        """Copies takes from another file's or scene's book. Videos that moved along with the file are followed."""
+        earlier = TakeBook(self.folder, *origin)
+        for take in filter(is_wanted, earlier.takes.values()):
+            for recording in earlier.recordings_of(take):
+                recording.follow_move(Path(origin[0]).parent, Path(self.identity[0]).parent)
+            self.save(take, *earlier.recordings_of(take))
 
     def _keep(self, record: Take | Recording) -> None:
         if isinstance(record, Take):

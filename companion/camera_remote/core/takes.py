@@ -2,6 +2,7 @@
 
 from __future__ import annotations
 
+import os
 from dataclasses import dataclass, field, fields
 from pathlib import Path
 from typing import Any, TypeVar
@@ -49,6 +50,11 @@ class Recording:
         self.mac_state, self.duration_s, self.size_bytes = "saved", seconds, size
         if self.size_bytes > limits.PHONE_FILE_BYTES:
             self.phone_state, self.error_text, self.saver = "tooLarge", None, None
+
+    def follow_move(self, old_folder: Path, new_folder: Path) -> None:
+        if Path(self.path).is_relative_to(old_folder) and not os.path.lexists(self.path):
+            moved = new_folder / Path(self.path).relative_to(old_folder)
+            self.path = str(moved) if os.path.lexists(moved) else self.path
 
     def fail(self, error_text: str) -> None:
         self.mac_state = "failed"

@@ -16,9 +16,10 @@ from .feed import Feed, Frame
 SPOOL_BYTES = 200_000_000
 SPOOL_PICTURES = 120
 ORDER_S = 0.4
+NO_ROOM = (errno.ENOSPC, errno.EDQUOT)
 
 
-def is_nearly_full(folder: Path) -> bool:
+def _is_nearly_full(folder: Path) -> bool:
     try:
         return shutil.disk_usage(folder).free < limits.FREE_DISK_BYTES
     except OSError:
@@ -27,13 +28,16 @@ def is_nearly_full(folder: Path) -> bool:
 
 def _reserve(path: Path) -> None:
     """Creates the file empty, so that no other is overwritten and a bad folder is known before the take."""
+    # Blender would write to another path: it takes a backslash for a slash everywhere, and cuts a long path short.
+    if "\\" in path.as_posix() or len(os.fsencode(path)) > limits.VIDEO_PATH_BYTES:
+        raise Refusal("failed", f"{path.parent} has a backslash in a name, or is too long for Blender", "folderName")
     try:
         path.parent.mkdir(parents=True, exist_ok=True)
-        if is_nearly_full(path.parent):
+        if _is_nearly_full(path.parent):
             raise OSError(errno.ENOSPC, "The disk is nearly full")
         path.touch(exist_ok=False)
     except OSError as error:
-        detail = "diskFull" if error.errno in (errno.ENOSPC, errno.EDQUOT) else "folderUnwritable"
+        detail = "diskFull" if error.errno in NO_ROOM else "folderUnwritable"
         raise Refusal("failed", f"Cannot write to {path.parent}: {error.strerror}", detail) from None
 
 
@@ -53,6 +57,7 @@ class Video:
         self._backlog = max(min(SPOOL_BYTES // (size[0] * size[1] * 4), SPOOL_PICTURES), 2)
         self._shown: Frame | None = None
         self._was_stale = False
+        self._is_spool_full = False
         self._pictures = 0
         self._frames = 0
         self._unordered = 0
@@ -64,12 +69,16 @@ class Video:
             self._child = Child("encode_video.py", path=recording.path, size=size, fps=render.fps, base=render.fps_base)
         except OSError as error:
             self._remove_if_empty()
-            detail = "diskFull" if error.errno == errno.ENOSPC else None
+            detail = "diskFull" if error.errno in NO_ROOM else None
             raise Refusal("failed", f"The encoder could not start: {error.strerror}", detail) from None
 
     @property
     def has_exited(self) -> bool:
         return self._child.exit_code is not None
+
+    @property
+    def is_out_of_room(self) -> bool:
+        return self._is_spool_full or _is_nearly_full(self._path.parent)
 
     @property
     def has_lost_file(self) -> bool:
@@ -133,7 +142,7 @@ class Video:
     def _likely_failure(self) -> str:
         if not os.access(self._path, os.W_OK):
             return "folderUnwritable"
-        return "diskFull" if is_nearly_full(self._path.parent) else "encoderFailed"
+        return "diskFull" if self.is_out_of_room else "encoderFailed"
 
     def _remove_if_empty(self) -> None:
         with suppress(OSError):
@@ -151,11 +160,15 @@ class Video:
         elif is_stale:
             with suppress(Refusal):
                 frame = self._feed.frame(self.size)
-        if frame:
-            with suppress(OSError):
+        try:
+            if frame:
                 frame.picture.write_tiff(self._picture_path(self._pictures + 1))
-                return frame
-        return None
+        except OSError as error:
+            # Pictures that still wait will make room as the encoder reads them.
+            self._is_spool_full = error.errno in NO_ROOM and not os.path.lexists(self._picture_path(self._pictures - 1))
+            return None
+        self._is_spool_full = False
+        return frame
 
     def _repeat(self, count: int, *, missed: bool) -> None:
         self._frames += count

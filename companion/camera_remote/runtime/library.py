@@ -1,5 +1,6 @@
 from __future__ import annotations
 
+from contextlib import suppress
 from pathlib import Path
 from typing import Any
 
@@ -10,6 +11,7 @@ from ..core.journal import MotionLog
 from ..core.motion import Motion
 from ..core.take_book import TakeBook
 from ..core.takes import Take
+from ..core.unsaved_scenes import UnsavedScenes
 from ..scene import context, keying, take_origins
 from .stage import Stage
 
@@ -18,12 +20,19 @@ def scene_identity() -> tuple[str, str]:
     return bpy.data.filepath and str(Path(bpy.data.filepath).resolve()), context.scene().name
 
 
+def _time_of_file() -> float | None:
+    with suppress(OSError):
+        return Path(bpy.data.filepath).stat().st_mtime if bpy.data.filepath else None
+    return None
+
+
 class Library:
     """The open scene's takes, and their keyed cameras."""
 
     def __init__(self, stage: Stage, data_folder: Path) -> None:
         self.book = TakeBook(data_folder, *scene_identity())
         self._stage = stage
+        self._file_time: float | None = None
         self._gather()
 
     def open_scene(self) -> None:
@@ -33,6 +42,21 @@ class Library:
     def follow_renames(self) -> None:
         if scene_identity() != self.book.identity:
             self.book.move_to(*scene_identity())
+            if self.book.takes:
+                self._unsaved_scenes.add(self.book.identity[1])
+
+    def before_save(self) -> None:
+        self._file_time = _time_of_file()
+
+    def after_save(self) -> None:
+        """A scene that is deleted from now on is deleted on purpose. Saving a copy leaves the file as it was."""
+        if _time_of_file() != self._file_time:
+            self._unsaved_scenes.discard(self._unsaved_scenes.names())
+
+    def note_start(self, take: Take) -> None:
+        """Leaves the trails by which a take is found after a crash: from the file, and from an auto-save of it."""
+        self._unsaved_scenes.add(self.book.identity[1])
+        take_origins.note(context.scene(), take.id, self.book.identity)
 
     def keyed_camera(self, take_id: str) -> Any:
         self.book.take(take_id)
@@ -75,13 +99,23 @@ class Library:
         self._stage.push_undo("Use This Take")
         return max(-keying.frame_range(camera)[0], 0)
 
+    @property
+    def _unsaved_scenes(self) -> UnsavedScenes:
+        return UnsavedScenes(self.book.folder, self.book.identity[0])
+
     def _gather(self) -> None:
         """Brings along the takes that this scene had under another name, or in a file of another name."""
         missing = {
             key: origin for key, origin in take_origins.load(context.scene()).items() if key not in self.book.takes
         }
         for origin in set(missing.values()):
-            earlier = TakeBook(self.book.folder, *origin)
-            for take in earlier.takes.values():
-                if take.id in missing:
-                    self.book.save(take, *earlier.recordings_of(take))
+            self.book.adopt(origin, lambda take: take.id in missing)
+        self._gather_homeless()
+
+    def _gather_homeless(self) -> None:
+        """Takes of a scene that never reached the file under its name go to the first scene that is opened."""
+        lost_scenes = self._unsaved_scenes.names().difference(bpy.data.scenes.keys())
+        housed = {take_id for scene in bpy.data.scenes for take_id in take_origins.load(scene)}.union(self.book.takes)
+        for name in sorted(lost_scenes):
+            self.book.adopt((self.book.identity[0], name), lambda take: take.id not in housed)
+        self._unsaved_scenes.discard(lost_scenes)

@@ -19,7 +19,7 @@ from ..core.pacing import picture_size
 from ..core.pose import Pose
 from ..core.settings import Settings
 from ..core.takes import Recording, Take
-from ..preview.video import Video, is_nearly_full
+from ..preview.video import Video
 from ..preview.viewport import best_area
 from ..scene import context, keying
 from .feeds import Feeds
@@ -88,6 +88,7 @@ class Recorder:
         stage.listeners.append(self.running.hear)
         self._make_current(take)
         book.save(*(video.recording for video in self.running.videos))
+        self._library.note_start(take)
         self._draw(self.running)
         return take
 
@@ -109,9 +110,7 @@ class Recorder:
                 recording.saver = saver
                 if saver is None:
                     recording.fail_on_phone("noPhone")
-        with self._guard("reading the take's camera"):
-            if self._stage.target_id in live.camera_ids and (camera := self._stage.cameras.find(self._stage.target_id)):
-                live.take.source_settings["use_dof"] = camera.data.dof.use_dof or self._stage.target.blurs
+        self._note_blur(live)
         self._library.book.save(live.take, *recordings)
 
     def advance(self, now: float, focus_clock: PhoneClock | None) -> None:
@@ -120,10 +119,11 @@ class Recorder:
             self._settle_videos(live, lambda video: video.has_exited)
             if live.is_flush_due(now):
                 live.flush()
+                self._note_blur(live)
                 self._report_lost_files(live)
                 if live.elapsed > limits.TAKE_SECONDS or live.log.samples > limits.TAKE_SAMPLES:
                     self.stop(reason="tooLong")
-                elif any(is_nearly_full(Path(video.recording.path).parent) for video in live.videos):
+                elif any(video.is_out_of_room for video in live.videos):
                     self.stop(reason="diskFull")
 
         self._library.book.look_for_late_videos(now)
@@ -182,6 +182,15 @@ class Recorder:
         for video in live.videos:
             with self._guard("drawing a video frame"):
                 video.advance(live.frames_due())
+
+    def _note_blur(self, live: LiveTake) -> None:
+        """The first pull of aperture or focus turns depth of field on, also for a camera rebuilt after a crash."""
+        stage, settings = self._stage, live.take.source_settings
+        with self._guard("reading the take's camera"):
+            camera = stage.cameras.find(stage.target_id) if stage.target_id in live.camera_ids else None
+            if camera and (blurs := camera.data.dof.use_dof or stage.target.blurs) != settings["use_dof"]:
+                settings["use_dof"] = blurs
+                self._library.book.save(live.take)
 
     def _report_lost_files(self, live: LiveTake) -> None:
         """Their encoders go on: a folder that was only moved still gets its video."""

@@ -106,11 +106,13 @@ class Studio:
     def before_save(self) -> None:
         self.feeds.capture.release()
         self.stage.lift()
+        self.library.before_save()
 
     def after_save(self) -> None:
         self.stage.write()
         if context.scene().as_pointer() == self._scene_address:  # Else it is another scene, not a new name.
             self.library.follow_renames()
+        self.library.after_save()
 
     def after_undo(self) -> None:
         self.stage.after_undo(keep_shot=self.recorder.running is not None)

@@ -2,6 +2,7 @@
 
 from __future__ import annotations
 
+from contextlib import suppress
 from typing import Any
 
 import bpy
@@ -59,7 +60,7 @@ def build_camera(scene: Any, take: Take, keys: Keys) -> None:
     metres_per_unit = context.metres_per_unit(scene)
     data = bpy.data.cameras.new(take.name)
     for name in BODY + IRIS:
-        if name in take.source_settings:
+        with suppress(KeyError, TypeError, ValueError):  # A setting that the journal has lost keeps its default.
             setattr(data.dof if name in IRIS else data, name, take.source_settings[name])
     camera = bpy.data.objects.new(take.name, data)
     camera.rotation_mode = "QUATERNION"

@@ -80,6 +80,8 @@ def encode(job: dict[str, Any], waiting: Iterator[Path]) -> None:
 def main() -> None:
     if hasattr(signal, "SIGPIPE"):
         signal.signal(signal.SIGPIPE, signal.SIG_IGN)
+    # At a logout, the orders that have come are the last, and the file is still closed properly.
+    signal.signal(signal.SIGTERM, lambda *_: os.set_blocking(sys.stdin.fileno(), False))
     job = json.loads(os.environ["CAMERA_REMOTE_JOB"])
     spool = Path(job["spool"])
     try:
