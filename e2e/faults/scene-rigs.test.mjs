@@ -112,6 +112,66 @@ test('edits at the desk to the lens data of an overridden camera are kept', asyn
     assert.deepEqual(await blender.evaluate(`data = camera.data\n${kept}`), [77, 8, 90, 30, 'Aim']);
 });
 
+test('a constraint added at the desk does not beat the phone, and a duplicate does not follow it', async () => {
+    await blender.open(FULL_RIG);
+
+    const phone = await blender.join('director');
+    const own = await blender.evaluate('camera_state()');
+
+    await drive(phone);
+    await blender.evaluate('scene.collection.objects.link(twin := camera.copy())\ntwin.data = camera.data.copy()');
+    await until(() => phone.state.cameras.length === 2);
+    assert.deepEqual(await blender.evaluate('camera_state(twin.name)'), own);
+
+    await blender.evaluate("camera.constraints.new('DAMPED_TRACK').target = bpy.data.objects['Aim']\nbpy.context.view_layer.update()");
+    await until(() => blender.evaluate("camera.constraints[-1].type == 'COPY_TRANSFORMS'"));
+    await assertDriven(blender);
+    await phone.call('role.claim', {role: null});
+    assert.deepEqual(await blender.evaluate('[each.type for each in camera.constraints]'), ['TRACK_TO', 'DAMPED_TRACK']);
+});
+
+test('a plain camera can be keyed at the desk, pose by pose, as the phone places it', async () => {
+    await blender.open();
+
+    const phone = await blender.join('director');
+    const poses = [POSE, levelPose([7, 7, 7], 20)];
+
+    for (const [index, pose] of poses.entries()) {
+        await phone.call('scene.seek', {frame: index + 1});
+        await drive(phone, pose);
+        await blender.evaluate("[camera.keyframe_insert(path) for path in ('location', 'rotation_euler')]\nbpy.context.view_layer.update()");
+    }
+
+    await phone.call('role.claim', {role: null});
+
+    const keys = await blender.evaluate("keys_of('Camera')");
+
+    poses.forEach((pose, index) => assertPose(keys[index], pose));
+});
+
+test('a lens keyed in a meta strip gives way to the phone, and a focus object deleted meanwhile stays deleted', async () => {
+    await blender.open(`${FULL_RIG}
+animation, window = camera.data.animation_data, bpy.context.window_manager.windows[0]
+animation.nla_tracks.new().strips.new('Zoom', 1, animation.action).select = True
+animation.action = None
+area = window.screen.areas[-1]
+area.type = 'NLA_EDITOR'
+area.spaces.active.dopesheet.show_only_selected = False
+with bpy.context.temp_override(window=window, area=area, region=area.regions[-1]):
+    bpy.ops.nla.meta_add()
+assert animation.nla_tracks[0].strips[0].type == 'META'
+`);
+
+    const phone = await blender.join('director');
+
+    await drive(phone);
+    await phone.call('scene.seek', {frame: 20});
+    await assertDriven(blender);
+    await blender.evaluate("with in_window(): bpy.ops.object.delete()\nassert 'Aim' not in scene.objects");
+    await phone.call('role.claim', {role: null});
+    assert.equal(await blender.evaluate('camera.data.dof.focus_object'), null);
+});
+
 test("a focus object's rack is on every key of the take, though the phone zooms", async () => {
     await blender.open(FULL_RIG);
 

@@ -2,8 +2,6 @@ from __future__ import annotations
 
 import bpy
 
-from ..scene.preferences import set_quietly
-
 
 def _could_be_saved() -> bool:
     preferences = bpy.context.preferences
@@ -13,7 +11,10 @@ def _could_be_saved() -> bool:
 
 
 def _set(samples: str) -> None:
-    set_quietly(bpy.context.preferences.system, "viewport_aa", samples)
+    preferences = bpy.context.preferences
+    was_dirty = preferences.is_dirty
+    preferences.system.viewport_aa = samples
+    preferences.is_dirty = was_dirty
 
 
 class AntiAliasing:

@@ -10,7 +10,7 @@ from ..core.clocks import Moment
 from ..core.errors import Refusal
 from ..core.motion import NOT_FOLLOWING
 from ..core.pose import Pose, depth_of
-from ..scene import context, overrides
+from ..scene import compat, context, overrides
 from ..scene.cameras import Cameras
 from ..scene.driver import Driver
 from ..scene.rays import Subject
@@ -41,13 +41,15 @@ class Stage:
         self.posed_at: Moment | None = None
         self.frame = 0
         self.was_edited = False  # At the desk, since the cameras were last scanned.
-        self.was_overridden = False
         self.needs_redraw = False
         self.recent: deque[Sample] = deque(maxlen=RECENT_SAMPLES)
         self.listeners: list[Callable[[Sample], None]] = []
         self._subject_point: tuple[float, ...] | None = None
         self._subject_stretch = 0
+        self._camera_count = 0
         self._aim: tuple[float, ...] | None = None  # Where the target's own focus object is.
+        self._was_overridden = False
+        self._is_step_ours = False  # Whether the last undo step is known to have the rig as the user made it.
         self._is_lift_due = False
         self._is_unseen = False
         self._is_writing = False
@@ -83,6 +85,9 @@ class Stage:
         self.cameras.scan()
         ids = self.cameras.ids()
         self.record_ids.intersection_update(ids)
+        has_more, self._camera_count = len(ids) > self._camera_count, len(ids)
+        if has_more and self.target_id in ids:
+            self.hand_back(pose=False, optics=False)  # A duplicate of the target has a copy of its override.
         if self.target_id not in ids and (ids or self.driver):
             self.set_target(self.cameras.default_id())
             if self.target_id and not self.record_ids:
@@ -151,6 +156,7 @@ class Stage:
             return
         self._is_unseen = True
         self.was_edited |= edited
+        self._is_step_ours &= not edited
         may_write = self.driver and self.driver.holds_optics and not context.is_rendering()
         if may_write and (camera := self.cameras.find(self.target_id)):
             self.target.overrule_keys(camera)
@@ -199,7 +205,7 @@ class Stage:
         self.write()
         with self._writing():
             is_lifted = overrides.restore_all()
-            self.was_overridden |= is_lifted
+            self._was_overridden |= is_lifted
             if is_lifted and self.driver:
                 self.driver.write_again()
                 context.depsgraph()
@@ -220,6 +226,14 @@ class Stage:
             self.lift()
         context.push_undo(message)
         self.write()
+
+    def clear_last_step(self) -> None:
+        """For after a lift. Older Blenders auto-save the last undo step, which may have caught the camera driven."""
+        is_needed = compat.AUTO_SAVES_UNDO_STEP and self._was_overridden and not self._is_step_ours
+        if is_needed and not (context.is_editing() or context.can_redo()):  # A new step would end what can be redone.
+            with self._writing():
+                context.push_undo("Camera Remote")
+            self._is_step_ours = True
 
     def after_undo(self, *, keep_shot: bool) -> None:
         with self._writing():

@@ -7,7 +7,7 @@ from ..core.errors import Refusal
 from ..core.roles import OPERATOR, OPTICS, Roles
 from ..core.settings import Settings
 from ..preview.viewfinder import Viewfinder
-from ..scene import compat, context, overrides, playback
+from ..scene import context, overrides, playback
 from .feeds import Feeds
 from .library import Library
 from .movement import Movement
@@ -108,6 +108,10 @@ class Studio:
         self.stage.lift()
         self.library.before_save()
 
+    def before_auto_save(self) -> None:
+        self.before_save()
+        self.stage.clear_last_step()
+
     def after_save(self) -> None:
         self.stage.write()
         if context.scene().as_pointer() == self._scene_address:  # Else it is another scene, not a new name.
@@ -138,9 +142,7 @@ class Studio:
         self.transport.end_review()
         self.stage.hand_back(pose=True, optics=True)
         self.stage.lift()  # Even under a render: there is no later.
-        # From now on nothing keeps an auto-save from the last undo step. A new step would cost what could be redone.
-        if compat.AUTO_SAVES_UNDO_STEP and self.stage.was_overridden and not context.can_redo():
-            context.push_undo("Camera Remote")
+        self.stage.clear_last_step()
 
     def _switch_scene(self) -> None:
         name = self.library.book.identity[1]

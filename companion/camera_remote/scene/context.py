@@ -40,10 +40,14 @@ def is_rendering() -> bool:
     return bool(bpy.app.is_job_running("RENDER"))
 
 
+def is_editing() -> bool:
+    active = window().view_layer.objects.active
+    return active is not None and active.mode not in ("OBJECT", "POSE")
+
+
 def push_undo(message: str) -> None:
     """In Edit Mode and the like a step would hold only that mode's data. Leaving the mode makes a whole one."""
-    active = window().view_layer.objects.active
-    if active is None or active.mode in ("OBJECT", "POSE"):
+    if not is_editing():
         with in_window():
             bpy.ops.ed.undo_push(message=message)
 

@@ -14,6 +14,7 @@ class Driver:
     def __init__(self, camera_id: str, camera: Any) -> None:
         self.camera_id = camera_id
         self.shot = self._seen = read_shot(camera, context.depsgraph())
+        self._was_plain: bool | None = None  # When the phone began to move it.
         self._driven: set[str] = set()
         self._unwritten: set[str] = set()
         self._lost: set[str] = set()  # Until they are written again, the rig's own values are no edit at the desk.
@@ -48,12 +49,16 @@ class Driver:
         self._driven = {name for name in self._driven if not (pose if name == "pose" else optics)}
         self._unwritten &= self._driven
         self._lost &= self._driven
+        if pose:
+            self._was_plain = None
 
     def write(self, camera: Any) -> list[str]:
         """Returns the optics that changed as a result, such as the distance to a focus object."""
         written, self._unwritten, self._lost = self._unwritten, set(), set()
         if "pose" in written:
-            write_pose(camera, self.shot.pose)
+            if self._was_plain is None:
+                self._was_plain = not overrides.is_rigged(camera)
+            write_pose(camera, self.shot.pose, was_plain=self._was_plain)
         self._write_optics(camera, written)
         # A new override makes Blender evaluate the camera's keys again, over what was just written.
         written |= self._outranked(camera)

@@ -23,7 +23,7 @@ def is_animated(block: Any) -> bool:
 
 def is_keyed(data: Any, path: str) -> bool:
     animation = data.animation_data
-    players = [animation, *(strip for track in animation.nla_tracks for strip in track.strips)]
+    players = [animation, *_strips_in(animation.nla_tracks)]
     curves = (curve for player in players if player.action for curve in compat.fcurves_of(player.action))
     return bool(_driver(data, path)) or any(curve.data_path == path for curve in curves)
 
@@ -59,9 +59,15 @@ def restore_all() -> bool:
         for path in loan["muted"]:
             if driver := _driver(data, path):
                 driver.mute = False
-        data.dof.focus_object = data.dof.focus_object or loan.get("focus_object")
+        if (aim := loan.get("focus_object")) and aim.users > 1:  # Else it was deleted, and only the loan kept it.
+            data.dof.focus_object = data.dof.focus_object or aim
         del data[LOAN]
     return bool(lent)
+
+
+def _strips_in(holders: Any) -> list[Any]:
+    """Of NLA tracks, and of the meta strips on them."""
+    return [each for holder in holders for each in (*holder.strips, *_strips_in(holder.strips))]
 
 
 def _is_ours(data: Any, path: str) -> bool:

@@ -29,11 +29,16 @@ def unregister() -> None:
 
 def is_rigged(camera: Any) -> bool:
     """Whether anything but its own location and rotation decides where the camera is."""
+    return has_mount(camera) or bool(camera.constraints) or lens_override.is_animated(camera)
+
+
+def has_mount(camera: Any) -> bool:
+    """Whether it is rigged by more than its own keys and our override."""
     has_deltas = (
         any(camera.delta_location) or any(camera.delta_rotation_euler) or camera.delta_rotation_quaternion.w < 1
     )
     is_odd = has_deltas or min(*camera.scale, *camera.delta_scale) <= 0 or camera.rotation_mode == "AXIS_ANGLE"
-    return bool(camera.parent or camera.constraints or is_odd or lens_override.is_animated(camera))
+    return bool(camera.parent or is_odd or any(not each.name.startswith(OVERRIDE) for each in camera.constraints))
 
 
 def helper_of(camera: Any) -> Any:
@@ -42,17 +47,24 @@ def helper_of(camera: Any) -> Any:
 
 
 def is_overridden(camera: Any) -> bool:
-    return bool(helper_of(camera) or f"{OVERRIDE} {PINS[0]}" in camera.constraints)
+    """Whether the override is there, and has the last word."""
+    is_last = camera.constraints.keys()[-1:] == [OVERRIDE]
+    return bool((is_last and helper_of(camera)) or f"{OVERRIDE} {PINS[0]}" in camera.constraints)
 
 
-def place(camera: Any, matrix: Any) -> None:
-    """Puts the camera exactly there in the world."""
-    if not is_rigged(camera):
+def place(camera: Any, matrix: Any, *, was_plain: bool = False) -> None:
+    """Puts the camera exactly there in the world.
+
+    One that `was_plain` until it was keyed at the desk keeps getting values of its own, for the next key to record.
+    """
+    if not is_rigged(camera) or (was_plain and not has_mount(camera)):
         _move(camera, matrix)
-    elif camera.library:
+    if is_rigged(camera) and camera.library:
         _pin(camera, matrix)
-    else:
+    elif is_rigged(camera):
         _move(helper_of(camera) or _add_helper(camera), matrix)
+        if not is_overridden(camera):
+            camera.constraints.move(camera.constraints.find(OVERRIDE), len(camera.constraints) - 1)
 
 
 def restore_all() -> bool:

@@ -53,8 +53,8 @@ def focus_point(evaluated: Any) -> tuple[float, ...] | None:
     return context.pose_of(matrix).position
 
 
-def write_pose(camera: Any, pose: Pose) -> None:
-    overrides.place(camera, context.matrix_of(pose))
+def write_pose(camera: Any, pose: Pose, *, was_plain: bool = False) -> None:
+    overrides.place(camera, context.matrix_of(pose), was_plain=was_plain)
 
 
 def write_optics(camera: Any, optics: dict[str, float], *, blur: bool) -> None:

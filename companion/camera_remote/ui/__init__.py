@@ -2,11 +2,10 @@
 
 import bpy
 
-from ..scene.auto_save import Hold
 from . import operators, panels, properties
 from .service import service
 
-CLASSES = (*properties.CLASSES, *operators.CLASSES, *panels.CLASSES, Hold)
+CLASSES = (*properties.CLASSES, *operators.CLASSES, *panels.CLASSES)
 
 
 def register() -> None:
