@@ -62,7 +62,7 @@ test('a file saved or auto-saved mid-take has the rig and the views as they were
     const phone = await startDrivenTake();
 
     await blender.evaluate(`bpy.ops.wm.save_as_mainfile(filepath=${saved}, copy=True)`);
-    // Older Blenders would auto-save the last undo step. The shortest interval is a minute.
+    // Older Blenders auto-save the last undo step. The shortest interval is a minute.
     await blender.evaluate(`
         import pathlib, shutil
         paths = bpy.context.preferences.filepaths

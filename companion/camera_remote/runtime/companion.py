@@ -49,7 +49,7 @@ class Companion:
         self._pick_folder = pick_folder
         self._guard = FaultGuard()
         self._desk = DeskShare()
-        self._auto_save = auto_save.AutoSave(studio.before_auto_save, studio.stage.write)
+        self._auto_save = auto_save.AutoSave(studio.delays_auto_save, studio.before_auto_save, studio.stage.write)
         self._has_had_phones = False
         self._scanned_at = self._pose_heard_at = self._pose_used_at = 0.0
         self._handlers = Handlers(

@@ -64,6 +64,13 @@ class Stage:
             raise Refusal("noTarget", "The scene has no camera", "noCamera")
         return self.driver
 
+    @property
+    def is_last_step_driven(self) -> bool:
+        """Older Blenders auto-save the last undo step, which may have caught the camera overridden."""
+        camera = self.cameras.find(self.target_id)
+        is_lent = self._was_overridden or (camera and overrides.is_lent(camera))
+        return bool(compat.AUTO_SAVES_UNDO_STEP and is_lent and not self._is_step_ours)
+
     def camera(self) -> Any:
         return self.cameras.get(self.target.camera_id)
 
@@ -228,9 +235,8 @@ class Stage:
         self.write()
 
     def clear_last_step(self) -> None:
-        """For after a lift. Older Blenders auto-save the last undo step, which may have caught the camera driven."""
-        is_needed = compat.AUTO_SAVES_UNDO_STEP and self._was_overridden and not self._is_step_ours
-        if is_needed and not (context.is_editing() or context.can_redo()):  # A new step would end what can be redone.
+        """For after a lift."""
+        if self.is_last_step_driven and context.can_add_step():
             with self._writing():
                 context.push_undo("Camera Remote")
             self._is_step_ours = True

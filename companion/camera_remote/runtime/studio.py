@@ -108,6 +108,10 @@ class Studio:
         self.stage.lift()
         self.library.before_save()
 
+    def delays_auto_save(self) -> bool:
+        """One that would hold the camera driven waits for STOP, which makes an undo step of its own."""
+        return self.recorder.running is not None and self.stage.is_last_step_driven and not context.can_add_step()
+
     def before_auto_save(self) -> None:
         self.before_save()
         self.stage.clear_last_step()

@@ -29,8 +29,8 @@ def _last_written() -> float:
 class AutoSave:
     """Calls `before` and `after` around each moment in which Blender may auto-save."""
 
-    def __init__(self, before: Callable[[], None], after: Callable[[], None]) -> None:
-        self._before, self._after = before, after
+    def __init__(self, must_wait: Callable[[], bool], before: Callable[[], None], after: Callable[[], None]) -> None:
+        self._must_wait, self._before, self._after = must_wait, before, after
         self._guard = FaultGuard()
         self._written_before: float | None = None  # Set while the way is open.
         self._has_skipped = False
@@ -63,8 +63,9 @@ class AutoSave:
     def _open_if_due(self) -> bool:
         paths = bpy.context.preferences.filepaths
         is_due = clocks.now() - self._waiting_since > paths.auto_save_time * 60 * self._intervals
-        is_declined = compat.declines_auto_save(is_editing=context.is_editing())
-        if not (is_due and paths.use_auto_save_temporary_files) or is_declined or context.is_rendering():
+        if not (is_due and paths.use_auto_save_temporary_files):
+            return False
+        if context.is_rendering() or compat.declines_auto_save(is_editing=context.is_editing()) or self._must_wait():
             return False
         self.wait(RETRY_INTERVALS)
         self._written_before = _last_written()

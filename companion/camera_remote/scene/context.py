@@ -52,9 +52,10 @@ def push_undo(message: str) -> None:
             bpy.ops.ed.undo_push(message=message)
 
 
-def can_redo() -> bool:
+def can_add_step() -> bool:
+    """Whether an undo step would hold the whole file, and cost nothing that can be redone."""
     with in_window():
-        return bool(bpy.ops.ed.redo.poll())
+        return not (is_editing() or bpy.ops.ed.redo.poll())
 
 
 def metres_per_unit(of_scene: Any = None) -> float:

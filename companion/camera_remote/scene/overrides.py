@@ -52,6 +52,10 @@ def is_overridden(camera: Any) -> bool:
     return bool((is_last and helper_of(camera)) or f"{OVERRIDE} {PINS[0]}" in camera.constraints)
 
 
+def is_lent(camera: Any) -> bool:
+    return bool(helper_of(camera) or lens_override.LOAN in camera.data)
+
+
 def place(camera: Any, matrix: Any, *, was_plain: bool = False) -> None:
     """Puts the camera exactly there in the world.
 
