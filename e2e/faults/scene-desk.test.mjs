@@ -84,6 +84,35 @@ test('a take goes on through undo, redo, a rename, Edit Mode and changes of view
     assertPlays(phone, take);
 });
 
+test('a take goes on while windows open and close', async () => {
+    await openRig();
+
+    const {phone} = await startTake();
+    const stream = setInterval(() => phone.sendPoses([levelPose([Math.random(), 0, 0])]), 20);
+
+    const picturesCome = () => {
+        const seen = phone.pictures.length;
+
+        return until(() => phone.pictures.length > seen + 2);
+    };
+
+    try {
+        for (const [opening, closing] of [
+            ["screen.userpref_show('INVOKE_DEFAULT')", 1],
+            ['wm.window_new_main()', 0],
+        ]) {
+            await atDesk(`bpy.ops.${opening}`);
+            await picturesCome();
+            await blender.evaluate(`with bpy.context.temp_override(window=bpy.context.window_manager.windows[${closing}]): bpy.ops.wm.window_close()`);
+            await picturesCome();
+        }
+    } finally {
+        clearInterval(stream);
+    }
+
+    assertPlays(phone, await phone.finishTake());
+});
+
 const ENDINGS = {
     cameraDeleted: "bpy.data.objects.remove(bpy.data.objects['Camera'])",
     sceneChanged: "bpy.context.window_manager.windows[0].scene = bpy.data.scenes.new('Other')",

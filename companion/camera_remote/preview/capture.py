@@ -2,6 +2,7 @@ from __future__ import annotations
 
 from typing import Any
 
+import bpy
 import gpu
 import numpy as np
 
@@ -24,6 +25,22 @@ class Capture:
         self._anti_aliasing = AntiAliasing()
         self._buffer: Any = None
         self._drawn_at = 0.0
+        self._windows: set[int] = set()
+
+    def begin_tick(self) -> bool:
+        """False when a window has just closed. Until Blender redraws another, there is no GPU context to draw in."""
+        windows = bpy.context.window_manager.windows
+        before, self._windows = self._windows, {window.as_pointer() for window in windows}
+        if before <= self._windows:
+            return True
+        for area in (area for window in windows for area in window.screen.areas):
+            area.tag_redraw()
+        return False
+
+    def end_tick(self) -> None:
+        """A buffer must not outlive the window in whose context it drew, and only the last window is sure to stay."""
+        if len(self._windows) > 1:
+            self._free()
 
     def draw(self, view: View, size: tuple[int, int]) -> Picture:
         started_at = clocks.now()

@@ -148,10 +148,11 @@ class Companion:
         self._desk.is_recording = studio.recorder.running is not None
         # Ctrl-C in Blender's terminal lands here, and a timer that raises is gone for good.
         with suppress(KeyboardInterrupt), self._guard("the tick"):
-            if context.has_window():
+            if studio.feeds.capture.begin_tick() and context.has_window():
                 self._pass(started_at)
                 while self._should_stay(started_at):
                     self._pass(started_at)
+                studio.feeds.capture.end_tick()
                 if self._has_had_phones:
                     self._auto_save.hold()
         self._desk.leave(clocks.now(), changed_scene=studio.stage.needs_redraw)
