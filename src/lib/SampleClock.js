@@ -15,6 +15,9 @@ const SILENCE_MS = 250;
 
 const REMEMBERED_ARRIVALS = 240;
 
+// With that many, one more hardly changes the beat's length, and working it out is the dearest part of a pose.
+const SETTLED_REFIT = 8;
+
 // A source is steady when this many of its latest gaps are alike.
 const LATEST_GAPS = 30;
 const STEADY_GAPS = 27;
@@ -44,7 +47,8 @@ const steadyStrideOf = (arrivals) => {
 
 // Samples reach JavaScript late by a varying amount, but never early. So the beat is the line that runs just under the recent arrivals.
 export const createSampleClock = () => {
-    let arrivals = [];
+    const arrivals = [];
+    let fits = 0;
     let beatMs = NOMINAL_BEAT_MS;
     let last = -Infinity;
     let backlogAt = null;
@@ -56,8 +60,14 @@ export const createSampleClock = () => {
         const isInStep = previous !== undefined && ms - previous.stamp <= SILENCE_MS;
         const newest = {ms, stamp: ms, beat: isInStep ? previous.beat + Math.floor((ms - previous.stamp + EARLY_MS) / beatMs) : 0};
 
-        arrivals = isInStep ? arrivals.slice(1 - REMEMBERED_ARRIVALS).concat(newest) : [newest];
-        beatMs = beatLengthOf(arrivals);
+        arrivals.splice(0, isInStep ? arrivals.length + 1 - REMEMBERED_ARRIVALS : Infinity);
+        arrivals.push(newest);
+        fits += 1;
+
+        if (arrivals.length < REMEMBERED_ARRIVALS || fits % SETTLED_REFIT === 0) {
+            beatMs = beatLengthOf(arrivals);
+        }
+
         newest.stamp = arrivals.reduce((earliest, arrival) => Math.min(earliest, arrival.ms + (newest.beat - arrival.beat) * beatMs), ms);
 
         return newest.stamp;
