@@ -55,6 +55,7 @@ class Studio:
     def play(self, at: float) -> None:
         self.transport.play(at)
         self.recorder.note_play(at)
+        self.transport.advance(clocks.now())  # It may have begun a slow draw ago, and the video's next frame is due.
 
     def reset(self) -> None:
         self.recorder.refuse_during_take()
