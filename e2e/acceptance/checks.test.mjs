@@ -7,7 +7,7 @@ import {OLD_COMPANION} from '../support/stand-in.mjs';
 import {operate} from '../support/steps.mjs';
 import {until} from '../support/until.mjs';
 import {probeVideo} from '../support/video.mjs';
-import {CAMERA_START, shareBlender, SMALL_SET} from '../support/screens/desk.mjs';
+import {CAMERA_START, shareDesk, SMALL_SET} from '../support/screens/desk.mjs';
 import {assertNear, distance} from '../support/poses.mjs';
 import {cameraReaches} from '../support/screens/measure.mjs';
 import {assertAbsent, disabled, enabled, shareBrowser} from '../support/screens/operator.mjs';
@@ -15,7 +15,7 @@ import {standInFor} from '../support/screens/servers.mjs';
 
 const HANGUL = /[가-힣]/;
 
-const openDesk = shareBlender();
+const openDesk = shareDesk();
 const {launchApp, join} = shareBrowser();
 
 test('1. Fresh install: the guide is in Korean, and Help switches to English', async () => {

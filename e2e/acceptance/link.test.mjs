@@ -4,7 +4,7 @@ import path from 'node:path';
 import {test} from 'node:test';
 import {until} from '../support/until.mjs';
 import {probeVideo} from '../support/video.mjs';
-import {shareBlender} from '../support/screens/desk.mjs';
+import {shareDesk} from '../support/screens/desk.mjs';
 import {assertNear} from '../support/poses.mjs';
 import {cameraReaches} from '../support/screens/measure.mjs';
 import {disabled, enabled, shareBrowser} from '../support/screens/operator.mjs';
@@ -12,7 +12,7 @@ import {relayFor, standInFor} from '../support/screens/servers.mjs';
 
 const RETRY_DELAYS_MS = [1000, 2000, 4000, 8000, 8000];
 
-const openDesk = shareBlender();
+const openDesk = shareDesk();
 const {launchApp, join} = shareBrowser();
 
 test('through a stall and a drop the take runs on, the controls are off, and role and framing come back', async (t) => {

@@ -5,13 +5,13 @@ import path from 'node:path';
 import {test} from 'node:test';
 import {until} from '../support/until.mjs';
 import {probeVideo} from '../support/video.mjs';
-import {shareBlender} from '../support/screens/desk.mjs';
+import {shareDesk} from '../support/screens/desk.mjs';
 import {assertAbsent, disabled, enabled, shareBrowser} from '../support/screens/operator.mjs';
 import {standInFor} from '../support/screens/servers.mjs';
 
 const FIRST_VIDEO = {fileName: 'set_Main_T001.mp4'};
 
-const openDesk = shareBlender();
+const openDesk = shareDesk();
 const {launchApp, join} = shareBrowser();
 
 test('Play and Stop work during a take, which has a haptic at each end and goes to the folder picked on the computer', async () => {

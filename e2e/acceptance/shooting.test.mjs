@@ -2,12 +2,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {until} from '../support/until.mjs';
-import {CAMERA_START, shareBlender, SMALL_SET} from '../support/screens/desk.mjs';
+import {CAMERA_START, shareDesk, SMALL_SET} from '../support/screens/desk.mjs';
 import {assertNear, distance} from '../support/poses.mjs';
 import {cameraReaches, cruisingSpeed} from '../support/screens/measure.mjs';
 import {assertAbsent, disabled, enabled, shareBrowser} from '../support/screens/operator.mjs';
 
-const openDesk = shareBlender();
+const openDesk = shareDesk();
 const {launchApp, join} = shareBrowser();
 
 const positionOf = async (desk, name) => (await desk.camera(name)).position;

@@ -1,6 +1,6 @@
 import {beforeEach} from 'node:test';
 import {poseError} from '../support/poses.mjs';
-import {shareBlender} from '../support/screens/desk.mjs';
+import {shareDesk} from '../support/screens/desk.mjs';
 import {shareBrowser} from '../support/screens/operator.mjs';
 import {until} from '../support/until.mjs';
 
@@ -10,7 +10,7 @@ export const degreesApart = (a, b) => poseError(a, b).degrees;
 
 /** Starts each test of a file on Blender's factory scene, changed by the Python in `build`. */
 export const onFactoryScene = (build = '') => {
-    const openDesk = shareBlender();
+    const openDesk = shareDesk();
     const {launchApp, join} = shareBrowser();
 
     const blender = {

@@ -269,8 +269,11 @@ test('the takes of a saved scene that is then deleted do not turn up in another'
         bpy.ops.wm.save_mainfile()
         bpy.data.scenes.remove(scene)
     `);
-    await until(() => phone.state.scene.name === 'Other');
-    assert.equal(phone.take(id), undefined);
+
+    const {state} = await blender.join();
+
+    assert.equal(state.scene.name, 'Other');
+    assert.ok(!state.takes.some((take) => take.id === id));
 });
 
 test('a take that began before frame 0 keeps its keys, and the range starts as early as Blender allows', async () => {

@@ -7,6 +7,8 @@ import {until} from './until.mjs';
 
 const PROBE = fileURLToPath(new URL('probe.py', import.meta.url));
 
+export const FACTORY_ANTI_ALIASING = '8';
+
 const dedent = (source) => source.replace(new RegExp(`^${source.match(/^ *(?=\S)/m)[0]}`, 'gm'), '');
 
 /**
@@ -14,8 +16,9 @@ const dedent = (source) => source.replace(new RegExp(`^${source.match(/^ *(?=\S)
  *
  * `evaluate(source)` runs Python there and gives the value of its last expression; names last from call to call (see probe.py).
  * `setup` is Python that runs before the server starts. `scratch` is a folder for the test's own files, which `stop()` removes.
+ * One pass of `antiAliasing` halves the cost of drawing in software, and still leaves the companion a preference to put back.
  */
-export const startCompanion = async ({setup, python = [], env, ...options} = {}) => {
+export const startCompanion = async ({setup, antiAliasing = 'FXAA', python = [], env, ...options} = {}) => {
     const scratch = mkdtempSync(path.join(tmpdir(), 'camera-remote-test-'));
     const probeFolder = path.join(scratch, 'probe');
     const setupScript = path.join(scratch, 'setup.py');
@@ -24,7 +27,15 @@ export const startCompanion = async ({setup, python = [], env, ...options} = {})
     let hasExited = false;
 
     mkdirSync(probeFolder);
-    writeFileSync(setupScript, `import bpy, math, mathutils\n${setup ? dedent(setup) : ''}`);
+    writeFileSync(
+        setupScript,
+        [
+            'import bpy, math, mathutils',
+            `bpy.context.preferences.system.viewport_aa = '${antiAliasing}'`,
+            'bpy.context.preferences.is_dirty = False',
+            setup ? dedent(setup) : '',
+        ].join('\n'),
+    );
 
     const blender = await launchBlender({
         windowSize: [480, 360],

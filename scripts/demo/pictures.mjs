@@ -2,7 +2,7 @@ import {execFileSync} from 'node:child_process';
 import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {startCompanion} from '../../e2e/support/companion.mjs';
+import {FACTORY_ANTI_ALIASING, startCompanion} from '../../e2e/support/companion.mjs';
 import {DEVICES, openPhone} from '../../e2e/support/phone.mjs';
 import {operate} from '../../e2e/support/steps.mjs';
 import {grabScreen} from '../../e2e/support/video.mjs';
@@ -60,7 +60,14 @@ const pictureScreens = async (companion, phone, scratch) => {
 export const takePictures = async () => {
     const scratch = mkdtempSync(path.join(tmpdir(), 'camera-remote-'));
     const scene = buildSet(path.join(scratch, 'windmill.blend'));
-    const companion = await startCompanion({scene, folder: path.join(scratch, 'Videos'), showPanel: true, windowSize: [1280, 900], previewSize: 640});
+    const companion = await startCompanion({
+        antiAliasing: FACTORY_ANTI_ALIASING,
+        scene,
+        folder: path.join(scratch, 'Videos'),
+        showPanel: true,
+        windowSize: [1280, 900],
+        previewSize: 640,
+    });
     const phone = await openPhone({...DEVICES.medium, deviceScaleFactor: 1.5});
 
     try {

@@ -2,7 +2,7 @@ import {spawnSync} from 'node:child_process';
 import {mkdirSync, mkdtempSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {fileURLToPath} from 'node:url';
-import {startCompanion} from '../../e2e/support/companion.mjs';
+import {FACTORY_ANTI_ALIASING, startCompanion} from '../../e2e/support/companion.mjs';
 import {parseTrace} from '../../simulator/Trace.mjs';
 import {findBlender, ROOT} from '../lib/programs.mjs';
 
@@ -34,6 +34,7 @@ export const prepareShoot = ({scene, trace}) => {
 
     const startBlender = (options) =>
         startCompanion({
+            antiAliasing: FACTORY_ANTI_ALIASING,
             scene: scene ?? buildSet(blend),
             folder,
             profile: path.join(folder, 'profile'),

@@ -26,7 +26,7 @@ const describeVideo = (file) => {
  * One Blender for all tests of a file. Each test calls the result for a desk of its own: `scene` or a new set.blend,
  * changed by the Python in `build`, with an empty folder and a newly started companion.
  */
-export const shareBlender = () => {
+export const shareDesk = () => {
     const scratch = mkdtempSync(path.join(tmpdir(), 'camera-remote-desk-'));
     let blender;
 

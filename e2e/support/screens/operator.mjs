@@ -101,11 +101,12 @@ export const shareBrowser = () => {
 
     // The browser lasts as long as one phone is open.
     before(async () => {
-        keeper = await openPhone();
-        await keeper.page.goto('about:blank');
+        keeper = openPhone();
+        await (await keeper).page.goto('about:blank');
     });
 
-    after(() => keeper?.close());
+    // When another hook has failed, this one runs while the browser is still opening.
+    after(async () => (await keeper)?.close());
 
     afterEach(async (test) => {
         const used = phones.splice(0);
