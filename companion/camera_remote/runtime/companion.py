@@ -50,7 +50,6 @@ class Companion:
         self._guard = FaultGuard()
         self._desk = DeskShare()
         self._auto_save = auto_save.AutoSave(studio.delays_auto_save, studio.before_auto_save, studio.stage.write)
-        self._has_had_phones = False
         self._scanned_at = self._pose_heard_at = self._pose_used_at = 0.0
         self._handlers = Handlers(
             depsgraph_update_post=lambda: studio.stage.scene_changed(edited=True),
@@ -115,7 +114,7 @@ class Companion:
 
     def _greet(self, phone: Phone, role: str | None) -> dict[str, Any]:
         studio, device = self.studio, phone.device_id
-        self._has_had_phones = True
+        self._auto_save.begin()
         studio.scan()
         held = studio.roles.of(device)
         studio.roles.mark_back(device)
@@ -153,8 +152,7 @@ class Companion:
                 while self._should_stay(started_at):
                     self._pass(started_at)
                 studio.feeds.capture.end_tick()
-                if self._has_had_phones:
-                    self._auto_save.hold()
+                self._auto_save.hold()
         self._desk.leave(clocks.now(), changed_scene=studio.stage.needs_redraw)
         studio.stage.needs_redraw = False
 

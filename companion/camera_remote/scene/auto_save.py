@@ -26,6 +26,17 @@ def _last_written() -> float:
     return max((file.stat().st_mtime for file in files), default=0)
 
 
+def _write_if_put_off() -> None:
+    """One that fell due during an edit is written at the next change of mode, even to the same mode."""
+    if not compat.PUTS_OFF_AUTO_SAVES:
+        return
+    for item in context.scene().objects:
+        with bpy.context.temp_override(window=context.window(), active_object=item):
+            if bpy.ops.object.mode_set.poll():
+                bpy.ops.object.mode_set(mode=item.mode)
+                return
+
+
 class AutoSave:
     """Calls `before` and `after` around each moment in which Blender may auto-save."""
 
@@ -40,9 +51,15 @@ class AutoSave:
     def wait(self, intervals: float = 1) -> None:
         self._waiting_since, self._intervals = clocks.now(), intervals
 
+    def begin(self) -> None:
+        """For before a phone first has the camera."""
+        if self._operator is None:
+            self._operator = IdleOperator("Hold Auto-Save", self._open_if_due)
+            self._catch_up()
+
     def hold(self) -> None:
-        self._operator = self._operator or IdleOperator("Hold Auto-Save", self._open_if_due)
-        self._operator.keep_running()
+        if self._operator:
+            self._operator.keep_running()
 
     def skips_tick(self) -> bool:
         """The scene stays as `before` left it until Blender's main loop has been all the way round."""
@@ -51,6 +68,7 @@ class AutoSave:
         self._has_skipped = not self._has_skipped
         if not self._has_skipped:
             written_before, self._written_before = self._written_before, None
+            self._catch_up()
             self._after()
             if _last_written() != written_before:
                 self.wait()
@@ -59,6 +77,11 @@ class AutoSave:
     def close(self) -> None:
         if self._operator:
             self._operator.close()
+
+    def _catch_up(self) -> None:
+        if not context.is_rendering():
+            with self._guard("an auto-save that was put off"):
+                _write_if_put_off()
 
     def _open_if_due(self) -> bool:
         paths = bpy.context.preferences.filepaths

@@ -8,12 +8,13 @@ import bpy
 
 NAME_BYTES = 255 if bpy.app.version >= (5, 0) else 63
 AUTO_SAVES_UNDO_STEP = bpy.app.version < (4, 1)
+PUTS_OFF_AUTO_SAVES = (4, 1) <= bpy.app.version < (5, 3)
 STRIP_LENGTH = "duration" if bpy.app.version >= (5, 2) else "frame_final_duration"
 
 
 def declines_auto_save(*, is_editing: bool) -> bool:
     """Some versions would put an auto-save off until Edit Mode ends, and then write it whatever holds it back."""
-    puts_off = (4, 1) <= bpy.app.version < (5, 3) and is_editing and bpy.context.preferences.edit.use_global_undo
+    puts_off = PUTS_OFF_AUTO_SAVES and is_editing and bpy.context.preferences.edit.use_global_undo
     return bool(puts_off or (bpy.app.version >= (5, 0) and not bpy.data.is_dirty))
 
 
