@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import {test} from 'node:test';
+import {setLimit} from '../faults/mishaps.mjs';
 import {dataPath, needsData} from '../support/data.mjs';
 import {assertNear, assertPose, blendPoses, levelPose} from '../support/poses.mjs';
 import {assertRefused, shareBlender} from '../support/shoot.mjs';
@@ -74,6 +75,23 @@ test('robot poses are saved with the file, and Stop holds the camera where it is
     assert.equal(phone.state.robot.running, false);
     assertPose(await blender.evaluate('camera_state()'), phone.target().pose);
     assert.ok(phone.target().pose.position[2] < 2.9);
+});
+
+test('a robot pose past the limit is refused, but not the last one sent again', async (context) => {
+    await blender.open();
+    await setLimit(context, blender, 'ROBOT_POSES', 2);
+
+    const phone = await blender.join('director');
+    const capture = (id) => phone.call('robot.capture', {id, name: id, segmentSeconds: 1, curve: 'linear'});
+
+    await capture('first');
+    await capture('last');
+    await capture('last');
+    await assertRefused(capture('extra'), 'invalid', 'outOfRange');
+    assert.deepEqual(
+        phone.state.robot.poses.map(({id}) => id),
+        ['first', 'last'],
+    );
 });
 
 test('real shooting keeps its height over a slope, ignores a bridge, and holds off the mesh', async () => {

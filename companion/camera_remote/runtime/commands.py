@@ -98,9 +98,9 @@ class Commands:
         return result
 
     def subject_follow(self, follow: bool) -> None:
-        if follow and self._stage.subject is None:
+        if follow and self._stage.focus.subject is None:
             raise Refusal("notFound", "There is no subject to follow", "nothingThere")
-        self._stage.set_subject(self._stage.subject, self._moment(), follow=follow)
+        self._stage.set_subject(self._stage.focus.subject, self._moment(), follow=follow)
 
     def subject_clear(self) -> None:
         self._stage.set_subject(None, self._moment(), follow=False)
@@ -113,10 +113,11 @@ class Commands:
 
     def robot_capture(self, id: str, **fields: Any) -> None:
         poses = self._robot_poses()
+        if any(stored.id == id for stored in poses):
+            return
         if len(poses) >= limits.ROBOT_POSES:
             raise Refusal("invalid", f"A camera keeps at most {limits.ROBOT_POSES} poses", "outOfRange")
-        if all(stored.id != id for stored in poses):
-            self._store_robot_poses([*poses, RobotPose(id, pose=self._stage.target.shot.pose, **fields)])
+        self._store_robot_poses([*poses, RobotPose(id, pose=self._stage.target.shot.pose, **fields)])
 
     def robot_update(self, id: str, **fields: Any) -> None:
         self._store_robot_poses([each._replace(**fields) if each.id == id else each for each in self._robot_poses(id)])
@@ -222,8 +223,8 @@ class Commands:
         if camera_id not in (None, self._stage.target.camera_id):
             return
         moment = self._moment(t)
-        if channel == "focusDistanceM" and self._stage.is_following:
-            self._stage.set_subject(self._stage.subject, moment, follow=False)
+        if channel == "focusDistanceM" and self._stage.focus.is_following:
+            self._stage.set_subject(self._stage.focus.subject, moment, follow=False)
         self._stage.adjust(channel, value, moment)
 
     def _pick(self, x: float, y: float, sequence: int | None = None) -> tuple[rays.Subject, Result]:

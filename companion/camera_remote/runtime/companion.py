@@ -90,7 +90,7 @@ class Companion:
         if method == "pose":
             self._pose_heard_at = clocks.now()
             self.server.end_step()
-        if method in OPTICS_CALLS and not studio.stage.is_following:
+        if method in OPTICS_CALLS and not studio.stage.focus.is_following:
             self.publisher.knows_optics(phone)
         if not is_stream:
             studio.stage.write()

@@ -90,7 +90,7 @@ class Publisher:
 
     def _read_signs(self) -> tuple[Any, ...]:
         studio, stage = self._studio, self._studio.stage
-        modes = (studio.movement.robot, stage.subject, stage.is_following, studio.transport.is_playing)
+        modes = (studio.movement.robot, stage.focus.subject, stage.focus.is_following, studio.transport.is_playing)
         return stage.epoch, studio.settings.folder, state.describe_badge(studio), *modes
 
     def _changed_lists(self) -> dict[str, Any]:

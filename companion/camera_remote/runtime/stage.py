@@ -8,13 +8,13 @@ from typing import Any
 from ..core import clocks, limits
 from ..core.clocks import Moment
 from ..core.errors import Refusal
-from ..core.motion import NOT_FOLLOWING
-from ..core.pose import Pose, depth_of
+from ..core.pose import Pose
 from ..scene import compat, context, overrides
 from ..scene.cameras import Cameras
 from ..scene.driver import Driver
 from ..scene.rays import Subject
 from ..scene.shot import Shot, read_shot
+from .focus_point import FocusPoint
 
 Sample = tuple[str, Moment, int, tuple[float, ...]]  # Track, moment, stretch, values.
 RECENT_SAMPLES = 256
@@ -31,8 +31,7 @@ class Stage:
         self.cameras = Cameras()
         self.driver: Driver | None = None
         self.record_ids: set[str] = set()
-        self.subject: Subject | None = None
-        self.is_following = False
+        self.focus = FocusPoint()
         self.epoch = 0
         self.stretch = 0
         self.scene_version = 0
@@ -44,10 +43,7 @@ class Stage:
         self.needs_redraw = False
         self.recent: deque[Sample] = deque(maxlen=RECENT_SAMPLES)
         self.listeners: list[Callable[[Sample], None]] = []
-        self._subject_point: tuple[float, ...] | None = None
-        self._subject_stretch = 0
         self._camera_count = 0
-        self._aim: tuple[float, ...] | None = None  # Where the target's own focus object is.
         self._was_overridden = False
         self._is_step_ours = False  # Whether the last undo step is known to have the rig as the user made it.
         self._is_lift_due = False
@@ -81,7 +77,7 @@ class Stage:
             yield camera_id, camera, self.target.shot if camera_id == self.target_id else read_shot(camera, depsgraph)
 
     def open_scene(self) -> None:
-        self.cameras, self.driver, self.subject, self.is_following = Cameras(), None, None, False
+        self.cameras, self.driver, self.focus = Cameras(), None, FocusPoint()
         self.frame = context.scene().frame_current
         self.scene_version += 1
         self.scan()
@@ -103,7 +99,7 @@ class Stage:
     def set_target(self, camera_id: str | None) -> None:
         self.hand_back(pose=True, optics=True)
         self.driver = Driver(camera_id, self.cameras.get(camera_id)) if camera_id else None
-        self.is_following = False
+        self.focus.is_following = False
         self._follow_aim(Moment.ours(clocks.now()))
         self.raise_epoch()
 
@@ -129,24 +125,17 @@ class Stage:
     def adjust(self, channel: str, value: float, moment: Moment) -> None:
         self.target.adjust(channel, value)
         self._emit(channel, moment, (value,))
-        if self._aim and channel == "focusDistanceM":
+        if self.focus.aim and channel == "focusDistanceM":
             self._follow_aim(moment)
         self._touch(shows=channel == "lensMm")
 
     def subject_distance(self) -> float | None:
-        if not (self.driver and self.subject and self._subject_point):
-            return None
-        return float(depth_of(self._subject_point, self.driver.shot.pose.row()))
+        return self.focus.distance_from(self.driver.shot.pose) if self.driver else None
 
     def set_subject(self, subject: Subject | None, moment: Moment, *, follow: bool) -> None:
-        if self.is_following and self.driver:
+        if self.focus.is_following and self.driver:
             self._emit("focusDistanceM", moment, (self.driver.shot.optics["focusDistanceM"],))
-        self.subject = subject
-        self._subject_stretch += 1
-        self._subject_point = subject.locate() if subject else None
-        if self._subject_point is None:
-            self.subject = None
-        self.is_following = follow and self.subject is not None
+        self.focus.choose(subject, follow=follow)
         self._refocus()
         self._follow_aim(moment)
         self._send(self._subject_sample(moment))
@@ -185,8 +174,8 @@ class Stage:
                 self.raise_epoch()
             self._emit_channels(changed, moment)
             self._follow_aim(moment)
-        if self.subject:
-            self._follow_subject(self.subject, moment)
+        if self.focus.subject:
+            self._follow_subject(moment)
         self._touch(shows=False)
 
     def show_frame(self, frame: int, moment: Moment | None = None) -> None:
@@ -263,31 +252,25 @@ class Stage:
         finally:
             self._is_writing = False
 
-    def _follow_subject(self, subject: Subject, moment: Moment) -> None:
-        self._subject_point = subject.locate()
-        if self._subject_point is None:
+    def _follow_subject(self, moment: Moment) -> None:
+        if not self.focus.locate():
             self.set_subject(None, moment, follow=False)
-        elif self.is_following:
+        elif self.focus.is_following:
             self._send(self._subject_sample(moment))
             self._refocus()
 
     def _follow_aim(self, moment: Moment) -> None:
-        """A focus object is keyed as a subject is, so that its rack is exact however seldom the camera is written."""
         camera = self.cameras.find(self.target_id)
-        before, self._aim = self._aim, camera and self.target.aim(camera)
-        if before or self._aim:
+        before, self.focus.aim = self.focus.aim, camera and self.target.aim(camera)
+        if before or self.focus.aim:
             self._send(self._subject_sample(moment))
 
     def _subject_sample(self, moment: Moment) -> Sample:
-        if self.is_following and self._subject_point:
-            return "subject", moment, self._subject_stretch, self._subject_point
-        if self._aim:
-            return "subject", moment, self._subject_stretch, self._aim
-        return "subject", moment, NOT_FOLLOWING, (0.0, 0.0, 0.0)
+        return "subject", moment, *self.focus.stretch_and_point()
 
     def _refocus(self) -> None:
         # No sample: the keys work focus out from the subject's track, which is exact at every frame.
-        if self.is_following and (distance := self.subject_distance()) is not None:
+        if self.focus.is_following and (distance := self.subject_distance()) is not None:
             low, high = limits.RANGES["focusDistanceM"]
             self.target.adjust("focusDistanceM", context.tidy(min(max(distance, low), high)))
 

@@ -56,7 +56,8 @@ def describe_sections(studio: Studio) -> dict[str, Any]:
         "control": {
             "mode": movement.mode,
             "paused": movement.is_paused,
-            "subject": stage.subject and {"objectName": stage.subject.name, "follow": stage.is_following},
+            "subject": stage.focus.subject
+            and {"objectName": stage.focus.subject.name, "follow": stage.focus.is_following},
         },
         "robot": {
             "running": movement.robot is not None,
