@@ -49,15 +49,14 @@ def describe_lists(studio: Studio, takes: Iterable[Take]) -> dict[str, list[dict
 def describe_sections(studio: Studio) -> dict[str, Any]:
     """All but `roles`, which differs from phone to phone, and the two lists."""
     stage, movement, review, scene = studio.stage, studio.movement, studio.transport.review, context.scene()
-    target = stage.cameras.find(stage.target_id)
+    target, subject = stage.cameras.find(stage.target_id), stage.focus.subject
     poses = robot_poses.load(target) if target else []
     return {
         "cameras": describe_cameras(stage),
         "control": {
             "mode": movement.mode,
             "paused": movement.is_paused,
-            "subject": stage.focus.subject
-            and {"objectName": stage.focus.subject.name, "follow": stage.focus.is_following},
+            "subject": subject and {"objectName": subject.name, "follow": stage.focus.is_following},
         },
         "robot": {
             "running": movement.robot is not None,

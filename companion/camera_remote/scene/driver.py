@@ -72,6 +72,8 @@ class Driver:
         if "pose" in self._driven and overrides.is_rigged(camera) and not overrides.is_overridden(camera):
             self._unwritten.add("pose")  # Rigged and not overridden: the phone's pose still rules.
             ours.add("pose")
+        elif self._has_slipped_to_keys(camera):
+            self._unwritten.add("pose")
         return self._adopt(read_shot(camera, context.depsgraph()), ours)
 
     def overrule_keys(self, camera: Any) -> None:
@@ -84,6 +86,11 @@ class Driver:
         if not target or target.parent == camera or "focusDistanceM" in self._driven:
             return None
         return focus_point(camera.evaluated_get(context.depsgraph()))
+
+    def _has_slipped_to_keys(self, camera: Any) -> bool:
+        """A new frame gives a camera that was keyed meanwhile its keyed values, which the next key would record."""
+        is_keyed = self._was_plain and overrides.is_overridden(camera) and not overrides.has_mount(camera)
+        return bool(is_keyed and not context.pose_of(camera.matrix_basis).is_close(self.shot.pose))
 
     def _outranked(self, camera: Any) -> set[str]:
         """The phone's optics that the camera's own keys have just overwritten. They are due to be written again."""
