@@ -274,6 +274,8 @@ test('the takes of a saved scene that is then deleted do not turn up in another'
 
     assert.equal(state.scene.name, 'Other');
     assert.ok(!state.takes.some((take) => take.id === id));
+    await phone.call('camera.list');
+    assert.equal(phone.take(id), undefined);
 });
 
 test('a take that began before frame 0 keeps its keys, and the range starts as early as Blender allows', async () => {

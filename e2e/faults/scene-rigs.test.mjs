@@ -137,7 +137,9 @@ test('a plain camera can be keyed at the desk, pose by pose, as the phone places
     const poses = [POSE, levelPose([7, 7, 7], 20)];
 
     for (const [index, pose] of poses.entries()) {
+        await phone.call('scene.seek', {frame: index + 1});
         await drive(phone, pose);
+        // This brings the camera's keyed values back.
         await blender.evaluate(`scene.frame_set(${index + 1})`);
         await phone.call('camera.list');
         await blender.evaluate("[camera.keyframe_insert(path) for path in ('location', 'rotation_euler')]\nbpy.context.view_layer.update()");

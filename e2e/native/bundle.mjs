@@ -69,7 +69,7 @@ export const buildBundle = async (platform, folder) => {
         files: map.sources.map(inProject),
         ...scan(readFileSync(output, 'utf8'), (position) => inProject(originalPositionFor(map, position).source ?? 'node_modules/metro')),
         compile: async () => {
-            await run(HERMESC, ['-O0', '-w', '-emit-binary', '-out', `${output}.hbc`, output]);
+            await run(HERMESC, ['-O', '-w', '-emit-binary', '-out', `${output}.hbc`, output]);
 
             return readFileSync(`${output}.hbc`);
         },

@@ -136,8 +136,10 @@ const testOn = (blender) => {
 
             await companion.evaluate(`with in_window(): bpy.ops.preferences.addon_disable(module="${addon}")`);
             await phone.closed;
-            await until(() => companion.evaluate('not any(running().values())'));
+            // The operator that holds auto-saves back outlives the add-on by a moment.
+            await until(() => companion.evaluate("running()['children'] == running()['classes'] == 0"));
 
+            assert.deepEqual(await companion.evaluate('running()'), {timers: 0, children: 0, handlers: 0, classes: 0});
             await assert.rejects(once(connect(address.port, address.host), 'connect'), {code: 'ECONNREFUSED'});
             assert.ok(probeVideo(file()).frameCount > 0);
             assert.equal(readdirSync(companion.folder).length, videos);
