@@ -107,6 +107,13 @@ describe('a rack', () => {
         expect(optics.isRacking.get()).toBe(false);
     });
 
+    test('starts exactly where focus is, however long the screen takes to show it', () => {
+        optics.isRacking.subscribe(() => jest.advanceTimersByTime(5));
+        optics.rack({toM: 1, seconds: 1});
+
+        expect(link.sent('focus')).toMatchObject([{focusDistanceM: 10, t: 0}]);
+    });
+
     test.each([
         ['manual focus', () => optics.set('focusDistanceM', 3)],
         ['a tap', () => optics.focusAt({x: 0.5, y: 0.5})],

@@ -140,7 +140,9 @@ export const createOptics = (link, viewfinder = NO_VIEWFINDER) => {
             takeFocus();
             isRacking.set(true);
             rackTimer = setInterval(pull, RACK_TICK_MS);
-            pull();
+
+            // Keys blend from the sample before, so a first one off the mark would start the move ahead of the press.
+            stream('focusDistanceM', fromM, startT);
         },
 
         focusAt: async ({x, y, follow = false}) => {
