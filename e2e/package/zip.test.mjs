@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
-import {once} from 'node:events';
 import {mkdtempSync, readdirSync, readFileSync, realpathSync, rmSync} from 'node:fs';
-import {connect} from 'node:net';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {after, before, describe, test} from 'node:test';
@@ -23,19 +21,22 @@ for name in archive.namelist():
     inner = zipfile.ZipFile(archive.open(name)).namelist() if name.endswith('.whl') else [name]
     print(*inner, sep='\\n')`;
 
-// Blender cannot list its timers, so they are noted as they start, like the child processes.
+// Blender cannot list its timers, so they are noted as they start, like the child processes and the listening sockets.
+// Dialling the port afterwards would not do: any other companion on this computer may have taken it by then.
 const WATCH_FOR_LEFTOVERS = `
-    import subprocess
-    timers, children = [], []
-    register, spawn = bpy.app.timers.register, subprocess.Popen.__init__
+    import socket, subprocess
+    timers, children, listeners = [], [], []
+    register, spawn, listen = bpy.app.timers.register, subprocess.Popen.__init__, socket.socket.listen
     bpy.app.timers.register = lambda function, **options: timers.append(function) or register(function, **options)
     subprocess.Popen.__init__ = lambda child, *args, **options: spawn(child, *args, **options) or children.append(child)
+    socket.socket.listen = lambda listener, *args: listen(listener, *args) or listeners.append(listener)
 
     def running():
         handlers = [handler for name in dir(bpy.app.handlers) if isinstance(hooks := getattr(bpy.app.handlers, name), list) for handler in hooks]
         return {
             "timers": sum(bpy.app.timers.is_registered(timer) for timer in set(timers)),
             "children": sum(child.poll() is None for child in children),
+            "sockets": sum(listener.fileno() >= 0 for listener in listeners),
             "handlers": sum("camera_remote" in handler.__module__ for handler in handlers),
             "classes": sum(name.startswith("CAMERA_REMOTE_") for name in dir(bpy.types)),
         }
@@ -129,8 +130,7 @@ const testOn = (blender) => {
 
     test('disabling it during a take keeps the video and leaves nothing running, and it can be enabled again', async () => {
         for (const videos of [2, 3]) {
-            const address = await pressStart();
-            const {phone, file} = await startTake(address);
+            const {phone, file} = await startTake(await pressStart());
 
             assert.ok(Object.values(await companion.evaluate('running()')).every((count) => count > 0));
 
@@ -139,8 +139,7 @@ const testOn = (blender) => {
             // The operator that holds auto-saves back outlives the add-on by a moment.
             await until(() => companion.evaluate("running()['children'] == running()['classes'] == 0"));
 
-            assert.deepEqual(await companion.evaluate('running()'), {timers: 0, children: 0, handlers: 0, classes: 0});
-            await assert.rejects(once(connect(address.port, address.host), 'connect'), {code: 'ECONNREFUSED'});
+            assert.deepEqual(await companion.evaluate('running()'), {timers: 0, children: 0, sockets: 0, handlers: 0, classes: 0});
             assert.ok(probeVideo(file()).frameCount > 0);
             assert.equal(readdirSync(companion.folder).length, videos);
 
