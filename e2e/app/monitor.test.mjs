@@ -157,10 +157,12 @@ test('a take starts at the scrubbed frame after the countdown, runs the scene, a
 });
 
 test('a cancelled countdown records nothing', async () => {
-    const app = await blender.direct({settings: {countdown: true}});
+    const app = await blender.launchApp({settings: {countdown: true}});
     const {phone, page} = app;
 
-    await page.clock.install();
+    await app.useClock();
+    await app.connect(blender.desk);
+    await app.chooseRole('director');
     await app.pauseClock();
     await app.press('transport.rec');
     await page.getByRole('timer').waitFor();

@@ -50,7 +50,7 @@ const addSteps = (phone, language) => {
             return (await phone.read()).savedPhotos;
         },
 
-        /** Starts the app again under Playwright's clock, which runs by itself until it is paused. */
+        /** Starts the app again under Playwright's clock, which runs until it is paused. That clock cannot clear a timer from before it. */
         useClock: async () => {
             await page.clock.install();
             await page.reload();
